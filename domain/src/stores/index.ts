@@ -1,0 +1,4 @@
+export * from './availability';
+export * from './documents';
+export * from './errors';
+export * from './operations';
