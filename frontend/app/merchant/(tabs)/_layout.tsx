@@ -1,0 +1,1 @@
+export { MerchantTabs as default } from '../../../src/features/merchant/MerchantTabs';

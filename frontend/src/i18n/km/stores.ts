@@ -1,0 +1,4 @@
+import type { stores as english } from '../en/stores';
+import type { Translation } from '../types';
+
+export const stores: Translation<typeof english> = {};

@@ -1,0 +1,3 @@
+export * from './illustrations';
+export * from './tokens';
+export * from './typography';
