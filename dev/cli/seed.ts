@@ -1,0 +1,4 @@
+import { seedEmulators } from '../seed';
+import { runMain } from './runMain';
+
+runMain(seedEmulators);

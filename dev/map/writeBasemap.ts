@@ -1,0 +1,2 @@
+/** Writes the basemap that the preview map loads. */
+export async function writeBasemap(): Promise<void> {}
