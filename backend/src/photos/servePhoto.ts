@@ -2,6 +2,7 @@ import type { Response } from 'express';
 import type { Request } from 'firebase-functions/https';
 
 import type { BackendContext } from '../core/context';
+import { getVariantReference } from './photoStorage';
 
 const MAX_AGE_SECONDS = 365 * 24 * 60 * 60;
 
@@ -13,9 +14,7 @@ export async function servePhoto(
 ): Promise<void> {
   const [, photoId, variant = 'full'] =
     /\/([0-9a-f]{32})(?:\/(thumbnail))?$/.exec(request.path) ?? [];
-  const snapshot = photoId
-    ? await context.firestore.doc(`photoVariants/${photoId}_${variant}`).get()
-    : undefined;
+  const snapshot = photoId ? await getVariantReference(context, photoId, variant).get() : undefined;
   if (!snapshot?.exists) {
     response.sendStatus(404);
     return;

@@ -1,1 +1,2 @@
-export type PhotoErrorReason = never;
+export type PhotoErrorReason =
+  'photo_invalid' | 'photo_too_large' | 'photo_too_many_pixels' | 'photo_missing';
