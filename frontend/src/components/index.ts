@@ -20,6 +20,7 @@ export * from './Notice';
 export * from './OptionCard';
 export * from './Photo';
 export * from './Price';
+export * from './QuantityStepper';
 export * from './QueryList';
 export * from './QueryView';
 export * from './RoleTabs';

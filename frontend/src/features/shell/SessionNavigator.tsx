@@ -10,6 +10,7 @@ import { useLiveDocument } from '../../services/liveData';
 import { useServices } from '../../services/ServicesContext';
 import { CurrentUserContext } from '../../services/session';
 import { SettingsContext } from '../../services/settings';
+import { NotificationBanner } from '../notifications/NotificationBanner';
 
 /** Loads the profile of `uid` and shows the routes that it may use. */
 export function SessionNavigator({ uid }: { uid: string | null }) {
@@ -70,6 +71,7 @@ export function SessionNavigator({ uid }: { uid: string | null }) {
               <Stack.Screen name="admin" />
             </Stack.Protected>
           </AppStack>
+          {role && <NotificationBanner />}
         </BottomSheetModalProvider>
       </CurrentUserContext>
     </SettingsContext>

@@ -17,6 +17,7 @@ import { merchant } from './merchant';
 import { notifications } from './notifications';
 import { orders } from './orders';
 import { photos } from './photos';
+import { reports } from './reports';
 import { search } from './search';
 import { storeApi } from './storeApi';
 import { stores } from './stores';
@@ -40,6 +41,7 @@ export const en = {
   notifications,
   orders,
   photos,
+  reports,
   search,
   stores,
   tracking,

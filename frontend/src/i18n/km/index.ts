@@ -15,6 +15,7 @@ import { merchant } from './merchant';
 import { notifications } from './notifications';
 import { orders } from './orders';
 import { photos } from './photos';
+import { reports } from './reports';
 import { search } from './search';
 import { storeApi } from './storeApi';
 import { stores } from './stores';
@@ -38,6 +39,7 @@ export const km = {
   notifications,
   orders,
   photos,
+  reports,
   search,
   stores,
   tracking,
