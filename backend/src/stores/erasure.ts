@@ -1,0 +1,46 @@
+import type { Store } from '@super-delivery/domain';
+import type { Query } from 'firebase-admin/firestore';
+
+import { getCollection } from '../core/collections';
+import type { BackendContext } from '../core/context';
+import { queryStoreShards } from './indexing/productIndex';
+import { prepareStoreWrite } from './storeWrites';
+
+const DELETE_PAGE_SIZE = 500;
+
+/** Closes and suspends the store, if it exists. */
+export async function hideStore(context: BackendContext, storeId: string): Promise<void> {
+  await context.firestore.runTransaction(async (transaction) => {
+    const store = (await transaction.get(getCollection(context, 'stores').doc(storeId))).data();
+    if (!store) return;
+    const hiddenStore: Store = { ...store, isOpen: false, approvalStatus: 'suspended' };
+    const writeStore = await prepareStoreWrite(context, transaction, store, hiddenStore);
+    writeStore();
+  });
+}
+
+// A batch of shards could exceed the 10 MiB commit limit, which counts deleted index entries.
+async function deleteMatchingDocuments(query: Query): Promise<void> {
+  for (;;) {
+    const page = await query.select().limit(DELETE_PAGE_SIZE).get();
+    await Promise.all(page.docs.map((document) => document.ref.delete()));
+    if (page.size < DELETE_PAGE_SIZE) return;
+  }
+}
+
+/** Deletes the user's favourites, store and catalogue, except for photos. Idempotent. */
+export async function eraseStoreData(context: BackendContext, userId: string): Promise<void> {
+  await hideStore(context, userId);
+  const favourites = getCollection(context, 'favourites');
+  await Promise.all(
+    [
+      favourites.where('userId', '==', userId),
+      favourites.where('storeId', '==', userId),
+      getCollection(context, 'products').where('storeId', '==', userId),
+      getCollection(context, 'sections').where('storeId', '==', userId),
+      queryStoreShards(context, userId),
+    ].map(deleteMatchingDocuments),
+  );
+  await getCollection(context, 'storeContacts').doc(userId).delete();
+  await getCollection(context, 'stores').doc(userId).delete();
+}
