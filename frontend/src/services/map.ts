@@ -6,8 +6,11 @@ export type MapMarker = { id: string; position: Coordinates } & (
   | { kind: 'driver'; vehicle: Vehicle; heading: number }
 );
 
-/** The map moves whenever the camera's value changes. */
-export type MapCamera = { center: Coordinates; zoom: number } | { fit: Coordinates[] };
+/** The map moves whenever the camera's value changes. `zoom` is a Mapbox zoom level. */
+export type MapCamera = ({ center: Coordinates; zoom: number } | { fit: Coordinates[] }) & {
+  /** Change it to return to the same camera after the user moved the map. */
+  revision?: number;
+};
 
 export interface MapViewProps {
   camera: MapCamera;
