@@ -1,1 +1,1 @@
-export type StoreErrorReason = never;
+export type StoreErrorReason = 'store_required' | 'section_limit_reached' | 'product_limit_reached';

@@ -38,7 +38,10 @@ export const storeOperations = {
     }),
     output: z.object({ items: z.array(storeSchema), nextCursor: cursorSchema }),
   },
-  /** Store and product names that contain `query`. `product` is null for a store name match. */
+  /**
+   * Store names, then product names, that contain `query`, each from the nearest store first.
+   * `product` is null for a store name match.
+   */
   searchCatalogue: {
     input: z.object({
       query: searchQuerySchema,
@@ -70,6 +73,7 @@ export const storeOperations = {
     input: z.object({ storeId: idSchema, productIds: z.array(idSchema).min(1).max(100) }),
     output: z.object({ products: z.array(productSchema) }),
   },
+  /** A new store is closed and pending. Saving a rejected store makes it pending again. */
   saveStore: {
     input: coordinatesSchema.safeExtend({
       name: nameSchema,

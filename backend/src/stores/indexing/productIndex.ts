@@ -15,7 +15,7 @@ interface ShardDocument {
   tokens: string[];
 }
 
-export function getShardCollection({ firestore }: BackendContext) {
+function getShardCollection({ firestore }: BackendContext) {
   return firestore.collection('productNameShards');
 }
 
@@ -25,6 +25,10 @@ export function getShardId(storeId: string, shardIndex: number): string {
 
 export function queryStoreShards(context: BackendContext, storeId: string) {
   return getShardCollection(context).where('storeId', '==', storeId);
+}
+
+export function queryShardsWithToken(context: BackendContext, token: string) {
+  return getShardCollection(context).where('tokens', 'array-contains', token);
 }
 
 export function parseShard(snapshot: QueryDocumentSnapshot): NameShard {

@@ -27,7 +27,7 @@ interface DirectoryDocument {
   cell: string;
   category: StoreCategory;
   /** JSON by store ID. One string has far fewer index entries than a nested map. */
-  entries: Record<string, string>;
+  entries?: Record<string, string>;
 }
 
 export interface NearbyStore extends DirectoryEntry {
@@ -95,7 +95,7 @@ export async function findDeliveringStores(
   const query = getDirectories(context).where('cell', 'in', cells);
   const snapshot = await (category ? query.where('category', '==', category) : query).get();
   const stores = snapshot.docs
-    .flatMap((document) => Object.values((document.data() as DirectoryDocument).entries))
+    .flatMap((document) => Object.values((document.data() as DirectoryDocument).entries ?? {}))
     .map((json) => JSON.parse(json) as DirectoryEntry)
     .filter((entry) => isWithinDeliveryRadius(entry, destination))
     .map((entry) => ({
