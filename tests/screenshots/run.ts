@@ -1,4 +1,3 @@
-import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
@@ -12,6 +11,7 @@ import { ROOT_DIRECTORY } from '../../dev/cli/environment';
 import { runMain } from '../../dev/cli/runMain';
 import { createLocalBackend } from '../../dev/localBackend';
 import { launchBrowser, openApp, PHONE_VIEWPORT } from '../support/browser';
+import { loadExportedFunctions } from '../support/loadExportedFunctions';
 
 // Runs every function that a file in scenarios/ exports.
 // Usage: npm run screenshots -- [--only <pattern>] [--languages en,km] [--widths 320,390,430] [--axe]
@@ -82,16 +82,14 @@ async function runScenario(browser: Browser, language: Language, name: string, s
 }
 
 runMain(async () => {
-  const directory = path.join(__dirname, 'scenarios');
+  const scenarios = await loadExportedFunctions<Scenario>(
+    path.join(__dirname, 'scenarios'),
+    options.only,
+  );
   const browser = await launchBrowser();
-  for (const fileName of await readdir(directory)) {
-    const exported = (await import(path.join(directory, fileName))) as Record<string, unknown>;
-    for (const [exportName, scenario] of Object.entries(exported)) {
-      const name = `${path.parse(fileName).name}/${exportName}`;
-      if (typeof scenario !== 'function' || !new RegExp(options.only).test(name)) continue;
-      for (const language of options.languages.split(',')) {
-        await runScenario(browser, languageSchema.parse(language), name, scenario as Scenario);
-      }
+  for (const { name, run } of scenarios) {
+    for (const language of options.languages.split(',')) {
+      await runScenario(browser, languageSchema.parse(language), name, run);
     }
   }
   await browser.close();
