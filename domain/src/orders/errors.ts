@@ -4,6 +4,15 @@ export type OrderErrorReason =
   | 'below_minimum_order'
   | 'product_unavailable'
   | 'price_changed'
+  | 'too_many_active_orders'
+  | 'ride_already_active'
   | 'order_status_changed'
+  | 'last_order_item'
+  | 'no_show_too_early'
+  | 'already_rated'
   | 'delivery_code_incorrect'
-  | 'delivery_code_locked';
+  | 'delivery_code_locked'
+  | 'offer_unavailable'
+  | 'driver_not_approved'
+  | 'driver_suspended'
+  | 'driver_has_active_job';

@@ -3,6 +3,10 @@ import type { Order, OrderStatus, OrderType } from './documents';
 
 export const MERCHANT_TIMEOUT_MS = 10 * MINUTE_MS;
 export const DRIVER_SEARCH_TIMEOUT_MS = 5 * MINUTE_MS;
+/** How long a delivery waits for a driver after `ready`. */
+export const DELIVERY_SEARCH_TIMEOUT_MS = 30 * MINUTE_MS;
+/** How long before the end of the prep time a delivery's dispatch starts. */
+export const DISPATCH_LEAD_TIME_MS = 10 * MINUTE_MS;
 export const NO_SHOW_DELAY_MS = 5 * MINUTE_MS;
 
 export type OrderActor = 'customer' | 'merchant' | 'driver' | 'admin' | 'system';
@@ -108,6 +112,18 @@ export function canPerformAction(
   action: OrderAction,
 ): boolean {
   return getNextStatus(order, actor, action) !== null;
+}
+
+/** A line can be removed as long as the store still holds the order. */
+export function canRemoveOrderItem(order: Pick<Order, 'type' | 'status'>): boolean {
+  return (
+    canPerformAction(order, 'merchant', 'reject') || canPerformAction(order, 'merchant', 'cancel')
+  );
+}
+
+/** An administrator can take a job from its driver whenever that driver could release it. */
+export function canReassignOrder(order: Pick<Order, 'type' | 'status' | 'driverId'>): boolean {
+  return order.driverId !== null && canPerformAction(order, 'driver', 'release');
 }
 
 /** Returns when the order last entered `status`, or null if it never did. */
