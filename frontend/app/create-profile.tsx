@@ -1,0 +1,1 @@
+export { CreateProfileScreen as default } from '../src/features/auth/CreateProfileScreen';
