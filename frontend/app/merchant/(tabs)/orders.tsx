@@ -1,0 +1,1 @@
+export { MerchantOrdersScreen as default } from '../../../src/features/merchant/MerchantOrdersScreen';

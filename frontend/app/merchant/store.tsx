@@ -1,0 +1,1 @@
+export { StoreSettingsScreen as default } from '../../src/features/merchant/store/StoreSettingsScreen';
