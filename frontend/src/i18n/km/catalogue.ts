@@ -1,4 +1,55 @@
 import type { catalogue as english } from '../en/catalogue';
 import type { Translation } from '../types';
 
-export const catalogue: Translation<typeof english> = {};
+export const catalogue: Translation<typeof english> = {
+  addProduct: 'បន្ថែមទំនិញ',
+  reorder: 'រៀបលំដាប់',
+  moveUp: 'រំកិល {{name}} ឡើងលើ',
+  moveDown: 'រំកិល {{name}} ចុះក្រោម',
+  soldOut: 'អស់ហើយ',
+  availableLabel: '{{name}} មានលក់',
+  deleteTitle: 'លុប {{name}}?',
+  empty: {
+    title: 'បន្ថែមទំនិញដំបូងរបស់អ្នក',
+    message: 'គ្រាន់តែមានឈ្មោះ តម្លៃ និងរូបថតស្អាត អតិថិជនអាចកម្ម៉ង់បានហើយ។',
+  },
+  emptySection: {
+    title: 'ផ្នែកនេះនៅទទេ',
+    message: 'សូមបន្ថែមទំនិញទៅក្នុងផ្នែកនេះ។',
+  },
+  search: {
+    placeholder: 'ស្វែងរកទំនិញរបស់អ្នក',
+    emptyTitle: 'រកមិនឃើញទំនិញទេ',
+    emptyMessage: 'សូមពិនិត្យអក្ខរាវិរុទ្ធ ឬវាយតែផ្នែកខ្លះនៃឈ្មោះ។',
+    clear: 'សម្អាតការស្វែងរក',
+  },
+  sections: {
+    title: 'ផ្នែកទំនិញ',
+    hint: 'អតិថិជនឃើញផ្នែកទំនិញតាមលំដាប់នេះ។ ចុចលើផ្នែកណាមួយ ដើម្បីប្ដូរឈ្មោះ ឬលុប។',
+    add: 'ផ្នែកថ្មី',
+    edit: 'កែផ្នែក',
+    name: 'ឈ្មោះផ្នែក',
+    namePlaceholder: 'ឧទាហរណ៍ លក់ដាច់ជាងគេ',
+    delete: 'លុបផ្នែកនេះ',
+    deleteMessage: 'ទំនិញទាំងអស់ក្នុងផ្នែកនេះក៏ត្រូវលុបដែរ។ មិនអាចយកមកវិញបានទេ។',
+    emptyTitle: 'មិនទាន់មានផ្នែកទំនិញទេ',
+    emptyMessage: 'ផ្នែកជួយដាក់ទំនិញជាក្រុម ដូចជា គុយទាវ ឬភេសជ្ជៈ។',
+  },
+  product: {
+    new: 'ទំនិញថ្មី',
+    edit: 'កែទំនិញ',
+    missing: 'រកមិនឃើញទំនិញទេ',
+    photo: 'រូបថត',
+    name: 'ឈ្មោះ',
+    price: 'តម្លៃ',
+    priceHint: 'ជាដុល្លារ ឬរៀល។',
+    section: 'ផ្នែក',
+    sectionRequired: 'សូមជ្រើស ឬបង្កើតផ្នែកមួយ។',
+    description: 'ការពិពណ៌នា',
+    available: 'មានលក់',
+    availableHint: 'បិទវា នៅពេលទំនិញអស់។',
+    saved: 'បានរក្សាទុក {{name}}',
+    delete: 'លុបទំនិញនេះ',
+    deleteMessage: 'អតិថិជននឹងលែងឃើញវា។ ការកម្ម៉ង់ដែលមានរួចហើយ មិនប្រែប្រួលទេ។',
+  },
+};
