@@ -1,4 +1,59 @@
 import type { stores as english } from '../en/stores';
 import type { Translation } from '../types';
 
-export const stores: Translation<typeof english> = {};
+export const stores: Translation<typeof english> = {
+  store: 'ហាង',
+  nearYou: 'នៅជិតអ្នក',
+  filters: { all: 'ទាំងអស់', top_rated: 'ពិន្ទុ {{rating}}+', favourites: 'ចូលចិត្ត' },
+  empty: {
+    all: {
+      title: 'គ្មានហាងនៅជិតទេ',
+      message: 'មិនទាន់មានហាងដឹកជញ្ជូនមកអាសយដ្ឋានរបស់អ្នកទេ។ សូមសាកអាសយដ្ឋានផ្សេង។',
+    },
+    top_rated: {
+      title: 'មិនទាន់មានហាងពិន្ទុខ្ពស់',
+      message: 'គ្មានហាងនៅជិតអ្នកដែលមានពិន្ទុចាប់ពី {{rating}} ឡើងទៅទេ។',
+    },
+    favourites: {
+      title: 'គ្មានហាងចូលចិត្តនៅទីនេះ',
+      message: 'ចុចរូបបេះដូងលើហាង ដើម្បីងាយរកនៅពេលក្រោយ។',
+    },
+  },
+  showAll: 'បង្ហាញហាងទាំងអស់',
+  centreNotice: 'ហាងទាំងនេះនៅកណ្ដាលក្រុងភ្នំពេញ។ កំណត់អាសយដ្ឋាន ដើម្បីមើលហាងនៅជិតអ្នក។',
+  setAddress: 'កំណត់អាសយដ្ឋាន',
+  new: 'ថ្មី',
+  open: 'កំពុងបើក',
+  openUntil: 'បើកដល់ម៉ោង {{time}}',
+  closed: 'បិទ',
+  opensAt: 'បើកម៉ោង {{time}}',
+  closedNotice: 'ហាងនេះកំពុងបិទ។ អ្នកអាចដាក់ទំនិញក្នុងកន្ត្រក ហើយកម្ម៉ង់ពេលហាងបើក។',
+  deliveryFee: 'ថ្លៃដឹក {{fee}}',
+  tooFar: 'ឆ្ងាយពេក ដឹកមិនដល់',
+  minuteRange: '{{min}}–{{max}} នាទី',
+  ratingCount_other: '{{count}} នាក់',
+  noRatings: 'គ្មានពិន្ទុ',
+  minutes: 'នាទី',
+  delivery: 'ថ្លៃដឹក',
+  minimum: 'អប្បបរមា',
+  noMinimum: 'គ្មាន',
+  addFavourite: 'ដាក់ {{name}} ក្នុងហាងចូលចិត្ត',
+  removeFavourite: 'ដក {{name}} ពីហាងចូលចិត្ត',
+  soldOut: 'អស់ហើយ',
+  soldOutMessage: 'ទំនិញនេះអស់ហើយ។ សូមមកមើលម្ដងទៀតនៅពេលក្រោយ។',
+  add: 'ដាក់ · {{price}}',
+  inCart: 'អ្នកមាន {{count}} ក្នុងកន្ត្រករួចហើយ។',
+  noProductsTitle: 'មិនទាន់មានទំនិញ',
+  noProductsMessage: 'ហាងនេះកំពុងរៀបចំទំនិញ។',
+  emptySectionMessage: 'សូមជ្រើសផ្នែកផ្សេងនៅខាងលើ។',
+  seeOtherStores: 'មើលហាងផ្សេង',
+  hiddenTitle: 'ហាងនេះមិនដំណើរការទេ',
+  hiddenMessage: 'ហាងនេះមិនមាននៅលើ Super Delivery ពេលនេះទេ។ នៅមានហាងផ្សេងទៀតជិតអ្នក។',
+  favourites: {
+    title: 'ហាងចូលចិត្ត',
+    emptyTitle: 'មិនទាន់មានហាងចូលចិត្ត',
+    emptyMessage: 'ចុចរូបបេះដូងលើហាង នោះវានឹងបង្ហាញនៅទីនេះ។',
+    removed: 'បានដកចេញពីហាងចូលចិត្ត',
+    undo: 'ដាក់វិញ',
+  },
+};

@@ -1,0 +1,1 @@
+export { StoreListScreen as default } from '../../../src/features/stores/StoreListScreen';
