@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { getNextStop } from './nextStop';
 import {
   calculateRemainingMinutes,
   formatActivity,
@@ -21,7 +22,7 @@ export function ActiveOrderBanner({ order }: { order: Order }) {
   const { isPending } = useProjectedOrder(order, 'customer');
   const minutes = calculateRemainingMinutes(order.etaAt, useServerTime(MINUTE_MS));
   // `etaAt` is the arrival at the drop-off, which a passenger would mistake for the pickup time.
-  const showsEta = order.type === 'delivery' || ['picked_up', 'in_progress'].includes(order.status);
+  const showsEta = order.type === 'delivery' || getNextStop(order) === 'dropoff';
   return (
     <Touchable
       style={styles.banner}

@@ -82,7 +82,6 @@ export const tracking = {
     stars_other: '{{count}} stars',
     comment: 'Comment (optional)',
     submit: 'Send rating',
-    required: 'Tap the stars to rate.',
     thanks: 'Thank you for your rating',
   },
   details: {

@@ -91,7 +91,6 @@ export const tracking: Translation<typeof english> = {
     stars_other: 'ផ្កាយ {{count}}',
     comment: 'មតិយោបល់ (មិនចាំបាច់)',
     submit: 'ផ្ញើការវាយតម្លៃ',
-    required: 'សូមចុចលើផ្កាយដើម្បីវាយតម្លៃ។',
     thanks: 'អរគុណសម្រាប់ការវាយតម្លៃ',
   },
   details: {
