@@ -1,1 +1,1 @@
-export { AppStack as default } from '../../src/components';
+export { DriverLayout as default } from '../../src/features/driver/DriverLayout';

@@ -1,1 +1,140 @@
-export const driver = {};
+export const driver = {
+  vehicle: {
+    title: 'Your vehicle',
+    introduction: 'Tell us what you drive. We check every driver before their first job.',
+    descriptions: {
+      moto: 'Deliveries, parcels and moto rides',
+      tuk_tuk: 'Deliveries, parcels and tuk-tuk rides',
+      car: 'Deliveries, parcels and car rides',
+    },
+    plate: 'Number plate',
+    plateHint: 'Customers look for this plate when you arrive.',
+    reviewWarning: 'After a change we review you again, and you cannot go online until then.',
+    submit: 'Send for review',
+    unchanged: 'Change the vehicle or the plate first.',
+    duringJob: 'Finish your job before you change your vehicle.',
+  },
+  approval: {
+    title: 'Your application',
+    reason: 'Reason: {{reason}}',
+    resubmit: 'Edit and send again',
+    pending: {
+      title: 'We are reviewing it',
+      message: 'We will notify you as soon as you can go online.',
+    },
+    rejected: { title: 'Not approved', message: 'Correct your details and send them again.' },
+    suspended: {
+      title: 'Driving is suspended',
+      message: 'You cannot take jobs for now. Contact support from the Account tab.',
+    },
+  },
+  shift: {
+    online: 'You are online',
+    offline: 'You are off duty',
+    busy: 'You are on a job',
+    toggle: 'Online for jobs',
+    goOnline: 'Go online',
+    today_one: 'Today · {{count}} job · {{amount}}',
+    today_other: 'Today · {{count}} jobs · {{amount}}',
+  },
+  idle: {
+    online: { title: 'Looking for jobs', message: 'Your phone will ring when one is near you.' },
+    offline: {
+      title: 'Ready to drive?',
+      message: 'Go online to get deliveries, rides and parcels near you.',
+    },
+  },
+  location: {
+    denied:
+      'You cannot take jobs without location. We use it to find jobs near you and to show customers where you are.',
+    openSettings: 'Open Settings',
+    noFix: 'We could not find your location. Turn on location services and try again.',
+    stale: 'We cannot see where you are, so you get no new jobs. Check that location is on.',
+    foregroundOnly: 'Keep the app open: your location cannot be shared in the background.',
+    notificationTitle: 'You are online',
+    notificationBody: 'Super Delivery is using your location for jobs.',
+  },
+  offer: {
+    titles: { delivery: 'New delivery', ride: 'New ride', express: 'New parcel' },
+    pickup: 'Pickup · {{distance}} away',
+    secondsLeft_one: '{{count}} second left to accept',
+    secondsLeft_other: '{{count}} seconds left to accept',
+    accept: 'Accept',
+    decline: 'Decline',
+  },
+  cash: {
+    payStore: 'Pay the store',
+    collect: 'Collect in cash',
+    collectFrom: {
+      customer: 'Collect from customer',
+      passenger: 'Collect from passenger',
+      sender: 'Collect from the sender at pickup',
+      receiver: 'Collect from the receiver',
+    },
+    paidBySender: 'Paid by the sender. Collect nothing more.',
+    paid: 'Paid to the store',
+    collected: 'Cash collected',
+  },
+  job: {
+    stages: {
+      goToStore: 'Go to the store',
+      goToPickup: 'Go to pickup',
+      waitForPassenger: 'Meet the passenger',
+      drive: 'Drive to',
+      deliver: 'Deliver to',
+    },
+    roles: {
+      store: 'Store',
+      customer: 'Customer',
+      passenger: 'Passenger',
+      sender: 'Sender',
+      receiver: 'Receiver',
+    },
+    actions: {
+      arrive: 'I have arrived',
+      start: 'Start the trip',
+      complete: 'Complete the trip',
+      pick_up: 'Confirm pickup',
+      deliver: 'Confirm delivery',
+    },
+    preparing: 'The store is still preparing it. Due at {{time}}.',
+    navigate: 'Open directions',
+    navigationFailed: 'No map app or browser could be opened.',
+    approximatePin: 'This pin is approximate. Follow the written address, or call.',
+    sending: 'Sending…',
+    pending: 'Saved. It will be sent when you are connected.',
+  },
+  exits: {
+    keep: 'Keep the job',
+    noShowDelay:
+      'If the passenger does not come, you can cancel {{minutes}} minutes after arriving.',
+    release: {
+      label: 'I cannot do this job',
+      title: 'Release this job?',
+      message: 'We will offer it to another driver. It will not be offered to you again.',
+      confirm: 'Release the job',
+    },
+    report_no_show: {
+      label: 'The passenger did not come',
+      title: 'Cancel this ride?',
+      message: 'Try calling the passenger first. The ride ends without a fare.',
+      confirm: 'Cancel the ride',
+    },
+    report_undeliverable: {
+      label: 'I cannot deliver this',
+      title: 'Nobody to hand it to?',
+      message: 'Try calling first. The job is cancelled and reported to support.',
+      confirm: 'Cancel and report',
+    },
+  },
+  code: {
+    open: 'Enter delivery code',
+    instruction: 'Ask the receiver for their {{count}}-digit code before you hand over the parcel.',
+    confirm: 'Confirm delivery',
+  },
+  summary: {
+    earned: 'Earned on this job. Well done!',
+    cancelled: 'Job cancelled',
+    released: 'Job released',
+  },
+};
