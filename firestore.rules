@@ -139,9 +139,8 @@ service cloud.firestore {
       allow get: if isUser(driverId) || isUserIn(resource.data.trackerIds);
       allow update: if canWriteAs(driverId)
         && resource.data.online
-        && changesOnly(['lat', 'lng', 'geohash', 'heading', 'updatedAt'])
+        && changesOnly(['lat', 'lng', 'heading', 'updatedAt'])
         && isInCambodia(request.resource.data)
-        && request.resource.data.geohash.matches('[0-9b-hjkmnp-z]{10}')
         && request.resource.data.heading >= 0 && request.resource.data.heading <= 360
         && isPastTime(request.resource.data.updatedAt);
     }

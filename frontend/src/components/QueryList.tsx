@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
@@ -16,6 +16,7 @@ interface QueryListProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
   query: QueryState<Item[]> & Partial<PagedQueryState<Item>>;
   skeleton?: ReactNode;
   emptyState: ReactElement;
+  ref?: Ref<FlashListRef<Item>>;
 }
 
 function RowSeparator() {
