@@ -1,3 +1,4 @@
+export * from './approval';
 export * from './documents';
 export * from './errors';
 export * from './operations';

@@ -1,1 +1,1 @@
-export type UserErrorReason = never;
+export type UserErrorReason = 'deletion_blocked_by_order';
