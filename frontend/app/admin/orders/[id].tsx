@@ -1,0 +1,1 @@
+export { AdminOrderScreen as default } from '../../../src/features/admin/AdminOrderScreen';

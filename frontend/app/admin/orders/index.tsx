@@ -1,0 +1,1 @@
+export { ActiveOrdersScreen as default } from '../../../src/features/admin/ActiveOrdersScreen';
