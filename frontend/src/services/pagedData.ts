@@ -7,6 +7,7 @@ import type {
 } from '@super-delivery/domain';
 import {
   useInfiniteQuery,
+  useQueryClient,
   type InfiniteData,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
@@ -56,8 +57,10 @@ export function useOperationPages<Name extends PagedOperationName>(
   input: Omit<OperationInput<Name>, 'cursor'> | null,
 ): PagedQueryState<ItemOf<Name>> {
   const { backend } = useServices();
+  const queryClient = useQueryClient();
+  const queryKey = queryKeys.operationPages(name, input);
   const query = useInfiniteQuery({
-    queryKey: queryKeys.operationPages(name, input),
+    queryKey,
     enabled: input !== null,
     initialPageParam: null as string | null,
     queryFn: async ({ pageParam }) => {
@@ -70,7 +73,11 @@ export function useOperationPages<Name extends PagedOperationName>(
   const state = usePagedState(query);
   const { loadNextPage } = state;
   const { dataUpdatedAt } = query;
-  const needsNextPage = query.isSuccess && query.data.length < FIRST_SCREEN_ITEM_COUNT;
+  // An empty page adds no rows, so the list would not reach its end again.
+  const lastPage = queryClient.getQueryData<InfiniteData<Page<unknown>>>(queryKey)?.pages.at(-1);
+  const needsNextPage =
+    query.isSuccess &&
+    (query.data.length < FIRST_SCREEN_ITEM_COUNT || lastPage?.items.length === 0);
   useEffect(() => {
     if (needsNextPage) loadNextPage();
   }, [needsNextPage, loadNextPage, dataUpdatedAt]);
