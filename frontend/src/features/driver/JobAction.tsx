@@ -1,4 +1,4 @@
-import { canPerformAction, getStatusTime, MINUTE_MS, type Order } from '@super-delivery/domain';
+import { canPerformAction, getPrepEndTime, type Order } from '@super-delivery/domain';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -14,8 +14,7 @@ const COOLDOWN_MS = 800;
 
 function PreparationWait({ order }: { order: Order }) {
   const { t } = useTranslation();
-  const acceptedAt = getStatusTime(order, 'accepted') ?? order.createdAt;
-  const readyAt = acceptedAt + (order.prepMinutes ?? 0) * MINUTE_MS;
+  const readyAt = getPrepEndTime(order) ?? order.updatedAt;
   return (
     <>
       <AppText variant="caption" color="warning" align="center">

@@ -30,22 +30,15 @@ export function formatActivity({ type, status, driver }: Order): string {
     : i18n.t(`common.orderStatuses.${status}`);
 }
 
-/** Returns true when `userId` receives the parcel and did not send it. */
-export function isIncomingParcel(order: Order, userId: string): boolean {
-  return order.receiverId === userId && order.customerId !== userId;
-}
-
-/** Names the order for `userId`. A name that account deletion erased falls back to the type. */
+/** Names the order as the party `userId` knows it. */
 export function formatOrderTitle(order: Order, userId: string): string {
-  const typeLabel = i18n.t(`common.orderTypes.${order.type}`);
   if (order.type === 'ride') return i18n.t('tracking.titles.ride', { place: order.dropoff.text });
-  if (order.type === 'delivery') {
-    return (order.storeId === userId ? order.customerName : order.storeName) || typeLabel;
+  if (order.storeName !== null) {
+    return order.storeId === userId ? order.customerName : order.storeName;
   }
-  const isIncoming = isIncomingParcel(order, userId);
-  const name = isIncoming ? order.customerName : order.receiverName;
-  if (!name) return typeLabel;
-  return i18n.t(isIncoming ? 'tracking.titles.parcelFrom' : 'tracking.titles.parcelTo', { name });
+  return order.receiverId === userId && order.customerId !== userId
+    ? i18n.t('tracking.titles.parcelFrom', { name: order.customerName })
+    : i18n.t('tracking.titles.parcelTo', { name: order.receiverName });
 }
 
 /** Formats `Order 4K7M`, `Ride 4K7M` or `Parcel 4K7M`. */

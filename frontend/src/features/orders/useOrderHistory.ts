@@ -5,7 +5,7 @@ import { useInvalidateQueries } from '../../services/operations';
 import { useDocumentPages } from '../../services/pagedData';
 import { useCurrentUser } from '../../services/session';
 
-export const HISTORY_PAGE_SIZE = 20;
+const HISTORY_PAGE_SIZE = 20;
 
 /** Pages the customer's ended orders, and refetches them when one leaves `activeOrders`. */
 export function useOrderHistory(activeOrders: Order[] | undefined) {

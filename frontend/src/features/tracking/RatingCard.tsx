@@ -71,9 +71,8 @@ function RatingForm({ order, storeLabel, driverLabel }: RatingFormProps) {
 export function RatingCard({ order }: { order: Order }) {
   const { t } = useTranslation();
   const { rating } = order;
-  // Account deletion erases a name to an empty string.
-  const storeLabel = order.storeName || t('common.roles.merchant');
-  const driverLabel = order.driver?.name || t('common.roles.driver');
+  const storeLabel = order.storeName ?? t('common.roles.merchant');
+  const driverLabel = order.driver?.name ?? t('common.roles.driver');
   if (!rating)
     return <RatingForm order={order} storeLabel={storeLabel} driverLabel={driverLabel} />;
   return (
