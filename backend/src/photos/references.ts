@@ -3,6 +3,7 @@ import { chunk, difference, uniq } from 'es-toolkit';
 import type { Query, Transaction } from 'firebase-admin/firestore';
 
 import type { BackendContext } from '../core/context';
+import { readPages } from '../core/paging';
 import { addPhotoDeletion, getPhotoRecords, toPhotoId } from './photoStorage';
 
 /** Long enough for a draft to keep its photos. */
@@ -57,14 +58,11 @@ async function deletePhotoIds(context: BackendContext, photoIds: string[]): Prom
 }
 
 async function deleteMatchingPhotos(context: BackendContext, query: Query): Promise<void> {
-  for (;;) {
-    const { docs } = await query.limit(DELETION_BATCH_SIZE).get();
+  for await (const page of readPages(query))
     await deletePhotoIds(
       context,
-      docs.map(({ id }) => id),
+      page.map(({ id }) => id),
     );
-    if (docs.length < DELETION_BATCH_SIZE) return;
-  }
 }
 
 /** Deletes the photos whatever else refers to them. */
