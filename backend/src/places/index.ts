@@ -1,3 +1,5 @@
+import { reverseGeocode } from './reverseGeocode';
+import { searchPlaces } from './searchPlaces';
 import type { Feature } from '../core/feature';
 
-export const placesFeature: Feature = { operations: [] };
+export const placesFeature: Feature = { operations: [searchPlaces, reverseGeocode] };

@@ -1,0 +1,74 @@
+import {
+  formatCoordinates,
+  type Coordinates,
+  type Language,
+  type OperationOutput,
+  type ParsedInput,
+} from '@super-delivery/domain';
+import { minBy } from 'es-toolkit';
+
+import {
+  formatNames,
+  getEnclosingPlaces,
+  getPlaces,
+  loadPlaceIndex,
+  type Place,
+  type PlaceIndex,
+} from './placeIndex';
+import { getPlaceGroup, MAX_AREA_METERS } from './placeKinds';
+import { estimateMeters, findNearest } from './proximity';
+import { defineOperation } from '../core/operation';
+
+const MAX_LANDMARK_METERS = 300;
+const MAX_PROVINCE_METERS = 25_000;
+/** A better-known landmark wins over a nearer one by this distance per point of importance. */
+const METERS_PER_IMPORTANCE_POINT = 8;
+
+const WORDS: Record<Language, { near: string; country: string }> = {
+  en: { near: 'Near', country: 'Cambodia' },
+  km: { near: 'ជិត', country: 'កម្ពុជា' },
+};
+
+function findLandmark(places: PlaceIndex, position: Coordinates): Place | undefined {
+  const candidates = places.filter(
+    (place) =>
+      estimateMeters(position, place) <= MAX_LANDMARK_METERS &&
+      ['point', 'street'].includes(getPlaceGroup(place.kind)),
+  );
+  return minBy(
+    candidates,
+    (place) => estimateMeters(position, place) - place.importance * METERS_PER_IMPORTANCE_POINT,
+  );
+}
+
+/** The list has no boundaries, so a position takes the area and the city of the nearest place. */
+function findEnclosingPlaces(places: PlaceIndex, position: Coordinates): Place[] {
+  const nearest = findNearest(
+    places,
+    position,
+    MAX_PROVINCE_METERS,
+    ({ kind }) => kind !== 'province' && kind !== 'district',
+  );
+  if (!nearest) return [];
+  return estimateMeters(position, nearest) <= MAX_AREA_METERS
+    ? getEnclosingPlaces(places, nearest)
+    : getPlaces(places, [nearest.provinceIndex]);
+}
+
+export function describePosition(
+  places: PlaceIndex,
+  { position, language }: ParsedInput<'reverseGeocode'>,
+): OperationOutput<'reverseGeocode'> {
+  const { near, country } = WORDS[language];
+  const enclosingPlaces = findEnclosingPlaces(places, position);
+  const areaText = formatNames(enclosingPlaces, language);
+  const landmark = findLandmark(places, position);
+  const text = landmark
+    ? `${near} ${formatNames([landmark, ...enclosingPlaces], language)}`
+    : areaText;
+  return { text: text || formatCoordinates(position), areaText: areaText || country };
+}
+
+export const reverseGeocode = defineOperation('reverseGeocode', 'user', async (context, input) =>
+  describePosition(await loadPlaceIndex(context.placeFilePath), input),
+);
