@@ -11,9 +11,10 @@ import {
   type Point,
   type Size,
 } from '@super-delivery/frontend/src/features/map/projection';
+import { useMapSize } from '@super-delivery/frontend/src/features/map/useMapSize';
 import type { MapMarker, MapViewProps } from '@super-delivery/frontend/src/services/map';
 import { fontFamilies } from '@super-delivery/frontend/src/theme';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Svg, { G, Path, Text } from 'react-native-svg';
@@ -125,7 +126,7 @@ function MapCanvas({ size, ...props }: MapViewProps & { size: Size }) {
 
 /** Stands in for the Mapbox adapter where its native module and token are unavailable. */
 export function PreviewMap(props: MapViewProps) {
-  const [size, setSize] = useState<Size | null>(null);
+  const { size, onLayout } = useMapSize();
   const isFailing = usePreviewMapState((state) => state.isFailing);
   const reportLoadError = useEffectEvent(() => props.onLoadError?.());
   useEffect(() => {
@@ -133,14 +134,7 @@ export function PreviewMap(props: MapViewProps) {
   }, [isFailing]);
 
   return (
-    <View
-      style={styles.map}
-      testID="map"
-      onLayout={({ nativeEvent: { layout } }) => {
-        // A screen behind the one in front reports a zero size.
-        if (layout.width > 0) setSize({ width: layout.width, height: layout.height });
-      }}
-    >
+    <View style={styles.map} testID="map" onLayout={onLayout}>
       {size && !isFailing && <MapCanvas {...props} size={size} />}
     </View>
   );

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { z } from 'zod';
 
 import { BASEMAP_FILE_NAME, createLinePath, type Basemap } from './drawing';
-import { ROOT_DIRECTORY } from '../cli/environment';
+import { readDataDirectory, ROOT_DIRECTORY } from '../cli/environment';
 
 const linesSchema = z.array(
   z.array(z.tuple([z.number(), z.number()]).transform(([lng, lat]) => ({ lat, lng }))),
@@ -33,7 +33,7 @@ async function readBasemap(dataDirectory: string): Promise<Basemap> {
 
 /** Writes the basemap of `DEV_DATA_DIRECTORY` for the preview map, or null without that variable. */
 export async function writeBasemap(): Promise<void> {
-  const dataDirectory = process.env.DEV_DATA_DIRECTORY;
+  const dataDirectory = readDataDirectory();
   const basemap = dataDirectory ? await readBasemap(dataDirectory) : null;
   const outputDirectory = path.join(ROOT_DIRECTORY, 'dev/public');
   await mkdir(outputDirectory, { recursive: true });
