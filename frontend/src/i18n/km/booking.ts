@@ -1,4 +1,45 @@
 import type { booking as english } from '../en/booking';
 import type { Translation } from '../types';
 
-export const booking: Translation<typeof english> = {};
+export const booking: Translation<typeof english> = {
+  pickerTitles: { pickup: 'ជ្រើសរើសកន្លែងទទួល', dropoff: 'ជ្រើសរើសគោលដៅ' },
+  locating: 'កំពុងរកទីតាំងរបស់អ្នក…',
+  pickupPrompt: 'ជ្រើសរើសកន្លែងទទួល',
+  swap: 'ប្ដូរកន្លែងទទួល និងគោលដៅ',
+  pickupMissing: 'សូមជ្រើសរើសកន្លែងទទួល ដើម្បីបន្ត។',
+  dropoffMissing: 'សូមជ្រើសរើសគោលដៅ ដើម្បីបន្ត។',
+  samePlace: 'កន្លែងទទួល និងគោលដៅ ជាកន្លែងតែមួយ។',
+  approximateQuote: 'ទីតាំងមួយគ្រាន់តែប្រហាក់ប្រហែល។ សូមដៅឱ្យចំ ដើម្បីបានតម្លៃត្រឹមត្រូវ។',
+  ride: {
+    title: 'ហៅជិះ',
+    dropoffPrompt: 'ទៅណា?',
+    chooseDestination: 'ស្វែងរកគោលដៅ',
+    vehicle: 'យានជំនិះ',
+    seats_other: '{{count}} កៅអី',
+    eta: '{{minutes}} នាទីទៀត',
+    noDriver: 'គ្មាននៅជិតទេ',
+    request: { moto: 'ហៅម៉ូតូ · សាច់ប្រាក់', tuk_tuk: 'ហៅតុកតុក · សាច់ប្រាក់', car: 'ហៅឡាន · សាច់ប្រាក់' },
+  },
+  express: {
+    title: 'ផ្ញើឥវ៉ាន់',
+    dropoffPrompt: 'ផ្ញើទៅណា?',
+    receiver: 'អ្នកទទួល',
+    receiverName: 'ឈ្មោះអ្នកទទួល',
+    receiverPhone: 'លេខទូរសព្ទដៃអ្នកទទួល',
+    codeHint: 'យើងនឹងផ្ញើលេខកូដ ៤ ខ្ទង់ទៅគាត់ សម្រាប់ប្រាប់អ្នកបើកបរ។',
+    parcel: 'ឥវ៉ាន់',
+    sizes: { S: 'ឯកសារ ឬកូនសោ ត្រឹម ២ គីឡូ', M: 'ប្រអប់ស្បែកជើង ឬថង់ ត្រឹម ១០ គីឡូ', L: 'វ៉ាលី ឬកេស ត្រឹម ២៥ គីឡូ' },
+    photo: 'រូបថតឥវ៉ាន់ (បើមាន)',
+    uploading: 'សូមរង់ចាំរូបថតផ្ទុកឡើងរួច ឬដកវាចេញ។',
+    note: 'ខាងក្នុងមានអ្វី? (បើមាន)',
+    notePlaceholder: 'នំខួបកំណើត សូមកុំផ្អៀង',
+    payer: 'អ្នកណាបង់ប្រាក់?',
+    payers: {
+      sender: { title: 'ខ្ញុំបង់', subtitle: 'បង់សាច់ប្រាក់ឱ្យអ្នកបើកបរពេលមកយក' },
+      receiver: { title: 'អ្នកទទួលបង់', subtitle: 'បង់សាច់ប្រាក់ឱ្យអ្នកបើកបរពេលដឹកដល់' },
+    },
+    fee: 'ថ្លៃដឹក',
+    feeFrom: 'ថ្លៃដឹកចាប់ពី',
+    send: 'ផ្ញើឥវ៉ាន់',
+  },
+};

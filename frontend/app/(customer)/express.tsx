@@ -1,0 +1,1 @@
+export { ExpressScreen as default } from '../../src/features/booking/ExpressScreen';

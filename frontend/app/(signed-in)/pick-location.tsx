@@ -1,0 +1,1 @@
+export { PickLocationScreen as default } from '../../src/features/addresses/PickLocationScreen';
