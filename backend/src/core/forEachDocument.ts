@@ -1,6 +1,6 @@
 import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
-const PAGE_SIZE = 50;
+import { readPages } from './paging';
 
 /**
  * Calls `handle` for every result of `query`, concurrently within a page. A failure does not stop
@@ -11,14 +11,10 @@ export async function forEachDocument<T>(
   handle: (snapshot: QueryDocumentSnapshot<T>) => Promise<unknown>,
 ): Promise<void> {
   const errors: unknown[] = [];
-  let pageQuery = query.limit(PAGE_SIZE);
-  for (;;) {
-    const { docs } = await pageQuery.get();
+  for await (const page of readPages(query)) {
     await Promise.all(
-      docs.map((snapshot) => handle(snapshot).catch((error) => errors.push(error))),
+      page.map((snapshot) => handle(snapshot).catch((error) => errors.push(error))),
     );
-    if (docs.length < PAGE_SIZE) break;
-    pageQuery = pageQuery.startAfter(docs.at(-1));
   }
   if (errors.length > 0) throw new AggregateError(errors, `${errors.length} documents failed`);
 }

@@ -26,7 +26,6 @@ export const saveDriverProfile = defineOperation(
           driverId: user.id,
           lat: null,
           lng: null,
-          geohash: null,
           heading: 0,
           updatedAt: 0,
           activeOrderId: null,

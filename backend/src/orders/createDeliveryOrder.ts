@@ -48,7 +48,10 @@ function buildItems(input: Input, productsById: Map<string, Product | undefined>
 }
 
 /** Reads the store and its products without locks, so that its customers do not contend. */
-async function prepareDeliveryDraft(context: BackendContext, input: Input): Promise<OrderDraft> {
+export async function prepareDeliveryDraft(
+  context: BackendContext,
+  input: Input,
+): Promise<OrderDraft> {
   const { dropoff, receiver } = input;
   const [store, productsById] = await Promise.all([
     getCollection(context, 'stores').doc(input.storeId).get().then(requireData),

@@ -9,10 +9,11 @@ import { FieldValue } from 'firebase-admin/firestore';
 
 import type { OrderChange } from './orderTransaction';
 
+type Scope = Pick<OrderChange, 'context' | 'transaction' | 'order' | 'now'>;
 type Amounts = Pick<DailyTotal, 'earnedCents' | 'cashPaidCents' | 'cashCollectedCents'>;
 
 function incrementTotal(
-  { context, transaction, now }: OrderChange,
+  { context, transaction, now }: Scope,
   userId: string,
   amounts: Amounts,
 ): void {
@@ -25,18 +26,18 @@ function incrementTotal(
 }
 
 /** Adds a completed order to today's totals of its driver and its store. */
-export function addToDailyTotals(change: OrderChange): void {
-  const { order } = change;
+export function addToDailyTotals(scope: Scope): void {
+  const { order } = scope;
   const { payCents, collectCents } = calculateDriverCash(order);
   if (order.driverId) {
-    incrementTotal(change, order.driverId, {
+    incrementTotal(scope, order.driverId, {
       earnedCents: toCents(order.fee),
       cashPaidCents: payCents,
       cashCollectedCents: collectCents,
     });
   }
   if (order.storeId) {
-    incrementTotal(change, order.storeId, {
+    incrementTotal(scope, order.storeId, {
       earnedCents: payCents,
       cashPaidCents: 0,
       cashCollectedCents: payCents,

@@ -14,7 +14,6 @@ export const driverStateSchema = z.object({
   online: z.boolean(),
   lat: z.number().nullable(),
   lng: z.number().nullable(),
-  geohash: z.string().nullable(),
   heading: z.number(),
   /** Time of the GPS fix on the server's clock. */
   updatedAt: timeSchema,

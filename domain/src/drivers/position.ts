@@ -1,5 +1,3 @@
-import { geohashForLocation } from 'geofire-common';
-
 import { MINUTE_MS, SECOND_MS, type Coordinates } from '../common';
 
 export const JOB_POSITION_INTERVAL_MS = 3 * SECOND_MS;
@@ -10,7 +8,6 @@ export const OFFLINE_POSITION_AGE_MS = 30 * MINUTE_MS;
 
 /** The fields of `driverStates` that the rules let a driver write. */
 export interface DriverPosition extends Coordinates {
-  geohash: string;
   heading: number;
   updatedAt: number;
 }
@@ -20,5 +17,5 @@ export function createDriverPosition(
   heading: number,
   fixTime: number,
 ): DriverPosition {
-  return { lat, lng, geohash: geohashForLocation([lat, lng]), heading, updatedAt: fixTime };
+  return { lat, lng, heading, updatedAt: fixTime };
 }

@@ -22,6 +22,7 @@ export const MAX_ORDERS_PER_HOUR = 60;
 /** Each parcel sends one SMS at pickup, so this is the sender's SMS quota. */
 export const MAX_PARCELS_PER_DAY = 100;
 export const MAX_CODE_REGENERATIONS_PER_DAY = 20;
+export const ORDER_HISTORY_PAGE_SIZE = 20;
 export const PREP_MINUTE_OPTIONS = [10, 15, 20, 30, 45] as const;
 export const DELIVERY_CODE_LENGTH = 4;
 export const MAX_DELIVERY_CODE_ATTEMPT_COUNT = 5;
