@@ -46,9 +46,12 @@ async function captureScreen(page: Page, language: Language, name: string) {
   for (const width of options.widths.split(',').map(Number)) {
     await page.setViewportSize({ width, height: VIEWPORT_HEIGHTS[width] ?? PHONE_VIEWPORT.height });
     await page.waitForTimeout(SETTLE_DELAY_MS);
-    await page.waitForFunction(() =>
-      Array.from(document.images).every((image) => image.complete || !image.checkVisibility()),
-    );
+    await page.waitForFunction(() => {
+      // A lazy image outside the viewport would never complete.
+      const images = Array.from(document.images);
+      for (const image of images) image.loading = 'eager';
+      return images.every((image) => image.complete);
+    });
     await page.screenshot({
       path: path.join(ROOT_DIRECTORY, 'screenshots', `${language}-${width}`, `${name}.png`),
     });

@@ -63,7 +63,7 @@ function CodeForm({ phone, resendAt }: { phone: string; resendAt: number }) {
       }
     >
       <Column gap="md" align="center">
-        <IllustrationTile isRound name="chat" tint="ride" size={88} />
+        <IllustrationTile isRound name="phone" tint="ride" size={88} />
         <AppText color="textSecondary" align="center">
           {t('auth.codeSentTo', { phone: formatPhoneNumber(phone) })}
         </AppText>
