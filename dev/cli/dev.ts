@@ -10,7 +10,7 @@ import { TEST_LOGINS } from '../testLogins';
 import { applyStackEnvironment, readBasePort } from './environment';
 import { addCleanup, runWithCleanup } from './processes';
 import { runMain } from './runMain';
-import { startEmulators, startPreview } from './stack';
+import { startEmulators, startPreview, type StackOptions } from './stack';
 
 function findLanAddress(): string | undefined {
   return Object.values(networkInterfaces())
@@ -18,9 +18,11 @@ function findLanAddress(): string | undefined {
     .find((entry) => entry?.family === 'IPv4' && !entry.internal)?.address;
 }
 
-function printInstructions(basePort: number, isLan: boolean): void {
-  console.log(`\nSuper Delivery is running: http://${LOOPBACK_HOST}:${basePort}`);
-  if (isLan) console.log(`On a phone, open exp://${findLanAddress()}:${basePort} in Expo Go.`);
+function printInstructions({ basePort, isLan, isDevice }: StackOptions): void {
+  const host = isDevice ? findLanAddress() : LOOPBACK_HOST;
+  console.log(`\nSuper Delivery is running: http://${host}:${basePort}`);
+  if (isDevice) console.log('Enter that URL in the development build.');
+  else if (isLan) console.log(`On a phone, open exp://${findLanAddress()}:${basePort} in Expo Go.`);
   console.log(
     '\nTest logins (one tap in the DEV tab; or type the number, and the code appears here):',
   );
@@ -32,13 +34,22 @@ function printInstructions(basePort: number, isLan: boolean): void {
 
 async function runDevStack(): Promise<number> {
   const { values } = parseArgs({
-    options: { lan: { type: 'boolean', default: false }, 'no-simulator': { type: 'boolean' } },
+    options: {
+      lan: { type: 'boolean' },
+      device: { type: 'boolean' },
+      'no-simulator': { type: 'boolean' },
+    },
   });
   const basePort = readBasePort();
-  const options = { basePort, isWatching: true, isLan: values.lan };
+  const options = {
+    basePort,
+    isWatching: true,
+    isLan: Boolean(values.lan ?? values.device),
+    isDevice: values.device,
+  };
   applyStackEnvironment(basePort);
-  if (values.lan) {
-    console.warn('--lan opens the emulators, which have no authentication, to your local network.');
+  if (options.isLan) {
+    console.warn('This opens the emulators, which have no authentication, to your local network.');
   }
 
   console.log('Starting the emulators…');
@@ -48,7 +59,7 @@ async function runDevStack(): Promise<number> {
   const jobsUrl = `${getFunctionsUrl(LOOPBACK_HOST, basePort)}/runMinuteJobs`;
   setInterval(() => fetch(jobsUrl).catch(console.error), MINUTE_MS);
   if (!values['no-simulator']) addCleanup(await startSimulator(basePort));
-  printInstructions(basePort, values.lan);
+  printInstructions(options);
   return Promise.race([emulators.exit, preview.exit]);
 }
 

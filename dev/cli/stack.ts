@@ -15,6 +15,8 @@ export interface StackOptions {
   isWatching: boolean;
   /** Listens on every interface instead of loopback. */
   isLan: boolean;
+  /** Serves dev/device to a development build instead of the preview. */
+  isDevice?: boolean;
 }
 
 function createFirebaseConfig(host: string, basePort: number) {
@@ -69,7 +71,7 @@ export async function startEmulators({ basePort, isWatching, isLan }: StackOptio
   });
 }
 
-export async function startPreview({ basePort, isWatching, isLan }: StackOptions) {
+export async function startPreview({ basePort, isWatching, isLan, isDevice }: StackOptions) {
   await writeBasemap();
   return startService({
     command: process.execPath,
@@ -78,12 +80,12 @@ export async function startPreview({ basePort, isWatching, isLan }: StackOptions
       '--dns-result-order=ipv4first',
       require.resolve('expo/bin/cli'),
       'start',
-      '--go',
+      isDevice ? '--dev-client' : '--go',
       `--port=${basePort}`,
       isLan ? '--lan' : '--localhost',
       ...(isWatching ? [] : ['--no-dev']),
     ],
-    cwd: path.join(ROOT_DIRECTORY, 'dev'),
+    cwd: path.join(ROOT_DIRECTORY, isDevice ? 'dev/device' : 'dev'),
     // In CI mode Metro does not watch files.
     env: { CI: isWatching ? '0' : '1' },
     logPath: path.join(getStackDirectory(basePort), 'preview.log'),
