@@ -103,7 +103,6 @@ export function useCheckout(cart: Cart, seller: Seller) {
     placeOrder,
     isPlacing: creation.isPending || orderId !== undefined,
     placeError: creation.error,
-    clearPlaceError: creation.reset,
   };
 }
 

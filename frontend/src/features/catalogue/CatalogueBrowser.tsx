@@ -5,10 +5,10 @@ import { StyleSheet } from 'react-native';
 
 import { selectSection, useProductSearch } from './catalogueQueries';
 import { ProductRow } from './ProductRow';
+import { SectionChips } from './SectionChips';
 import { SectionProductList } from './SectionProductList';
 import { Column, EmptyState, QueryList, SearchField, type CategoryArt } from '../../components';
 import { spacing } from '../../theme';
-import { SectionChips } from '../stores/SectionChips';
 
 interface CatalogueBrowserProps {
   sections: Section[];
@@ -23,7 +23,7 @@ export function CatalogueBrowser({ sections, selectedSection, art }: CatalogueBr
   const searchResults = useProductSearch(searchText);
   return (
     <>
-      <Column style={styles.search}>
+      <Column gap="sm" style={styles.filters}>
         <SearchField
           placeholder={t('catalogue.search.placeholder')}
           value={searchText}
@@ -31,16 +31,14 @@ export function CatalogueBrowser({ sections, selectedSection, art }: CatalogueBr
           maxLength={MAX_NAME_LENGTH}
           testID="catalogue-search"
         />
-      </Column>
-      {!searchResults && (
-        <Column>
+        {!searchResults && (
           <SectionChips
             sections={sections}
             selectedId={selectedSection.id}
             onSelect={selectSection}
           />
-        </Column>
-      )}
+        )}
+      </Column>
       {searchResults ? (
         <QueryList
           query={searchResults}
@@ -65,6 +63,6 @@ export function CatalogueBrowser({ sections, selectedSection, art }: CatalogueBr
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.screen, paddingBottom: spacing.xs },
+  filters: { paddingHorizontal: spacing.screen },
   results: { paddingTop: spacing.md },
 });

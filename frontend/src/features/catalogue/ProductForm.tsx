@@ -81,12 +81,11 @@ export function ProductForm({
       footer={
         <SubmitButton
           label={t('common.save')}
-          disabledReason={isUploading ? t('merchant.photoUploading') : null}
+          disabledReason={isUploading ? t('merchant.form.uploading') : null}
           isLoading={save.isPending}
           onPress={handleSubmit(
             (values) => save.mutate({ ...values, requestId, productId: product?.id ?? null }),
-            // An invalid text field takes focus; the section can be out of view.
-            (errors) => errors.sectionId && showToast(t('catalogue.product.sectionRequired')),
+            () => showToast(t('merchant.form.invalid')),
           )}
           testID="save-product"
         />

@@ -1,13 +1,11 @@
 import type { Section } from '@super-delivery/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
+import { SectionChips } from './SectionChips';
 import { SectionSheet } from './SectionSheet';
 import { Button, Row } from '../../components';
-import { spacing } from '../../theme';
 import { FieldGroup } from '../merchant/FieldGroup';
-import { SectionChips } from '../stores/SectionChips';
 
 interface SectionFieldProps {
   sections: Section[];
@@ -26,9 +24,7 @@ export function SectionField({ sections, value, onChange, isInvalid }: SectionFi
       error={isInvalid ? t('catalogue.product.sectionRequired') : undefined}
     >
       {sections.length > 0 && (
-        <View style={styles.chips}>
-          <SectionChips sections={sections} selectedId={value} onSelect={onChange} />
-        </View>
+        <SectionChips sections={sections} selectedId={value} onSelect={onChange} />
       )}
       <Row>
         <Button
@@ -49,5 +45,3 @@ export function SectionField({ sections, value, onChange, isInvalid }: SectionFi
     </FieldGroup>
   );
 }
-
-const styles = StyleSheet.create({ chips: { marginHorizontal: -spacing.screen } });

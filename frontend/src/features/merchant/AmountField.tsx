@@ -3,7 +3,12 @@ import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput } from 'react-native';
 
-import { changeAmountText, parseAmountCents, type AmountInput } from './amountInput';
+import {
+  changeAmountText,
+  CURRENCY_SYMBOLS,
+  parseAmountCents,
+  type AmountInput,
+} from './amountInput';
 import { Chip, Row, TextField } from '../../components';
 import { useSettings } from '../../services/settings';
 import { spacing } from '../../theme';
@@ -45,7 +50,8 @@ export function AmountField({ value, onChange, hint, ...props }: AmountFieldProp
           {CURRENCIES.map((currency) => (
             <Chip
               key={currency}
-              label={t(`merchant.amount.currencies.${currency}`)}
+              label={CURRENCY_SYMBOLS[currency]}
+              aria-label={t(`merchant.amount.currencies.${currency}`)}
               isSelected={currency === value.currency}
               onPress={() => onChange({ ...value, currency })}
               testID={`${props.testID}-${currency.toLowerCase()}`}

@@ -18,7 +18,7 @@ export interface AmountInput {
   currency: Currency;
 }
 
-const CURRENCY_SYMBOLS: Record<Currency, string> = { USD: '$', KHR: '៛' };
+export const CURRENCY_SYMBOLS: Record<Currency, string> = { USD: '$', KHR: '៛' };
 
 export function createAmountInput(usd: number | undefined): AmountInput {
   return { text: usd?.toFixed(2) ?? '', currency: 'USD' };

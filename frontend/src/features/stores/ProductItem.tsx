@@ -2,7 +2,6 @@ import { toCents, type Product } from '@super-delivery/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getColumnCount } from './catalogueRows';
 import {
   AppText,
   Card,
@@ -19,8 +18,7 @@ import type { Seller } from '../cart/cart';
 import { addToCart, changeProductQuantity, useProductQuantity } from '../cart/cartStore';
 
 /** The room that a row's price leaves for the control laid over its corner. */
-const STEPPER_WIDTH = 100;
-const TILE_PHOTO_HEIGHT = 136;
+const STEPPER_WIDTH = 112;
 
 interface ProductItemProps {
   seller: Seller;
@@ -36,8 +34,7 @@ function ProductControl(props: Omit<ProductItemProps, 'onOpen'> & { quantity: nu
     return (
       <IconButton
         icon="add"
-        variant={getColumnCount(seller.category) === 1 ? 'tonal' : 'raised'}
-        color="primary"
+        variant="tonal"
         label={t('common.increaseQuantity', { name: product.name })}
         onPress={() => void addToCart(seller, product)}
         testID={`add-product-${product.id}`}
@@ -119,6 +116,8 @@ export function ProductTile({ seller, product, onOpen }: ProductItemProps) {
     </View>
   );
 }
+
+const TILE_PHOTO_HEIGHT = 136;
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', padding: spacing.md, paddingBottom: spacing.sm },

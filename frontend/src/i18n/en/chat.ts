@@ -1,6 +1,7 @@
 export const chat = {
   inbox: {
     filters: { all: 'All', buyer: 'Buying', seller: 'Selling' },
+    notSent: 'A message was not sent',
     ownPreview: 'You: {{text}}',
     emptyTitle: 'No messages yet',
     emptyMessages: {
@@ -24,7 +25,6 @@ export const chat = {
   adUnavailable: 'No longer available',
   adGone: 'This ad is no longer available. You can still read this conversation.',
   options: 'Conversation options',
-  viewAd: 'View ad',
   block: {
     action: 'Block {{name}}',
     confirmTitle: 'Block {{name}}?',
@@ -35,7 +35,6 @@ export const chat = {
     unblockUser: 'Unblock {{name}}',
     unblocked: '{{name}} is unblocked.',
     listTitle: 'Blocked users',
-    blockedOn: 'Blocked on {{date}}',
     emptyTitle: 'Nobody is blocked',
     emptyMessage: 'To stop someone from messaging you, block them from your conversation’s menu.',
     backToAccount: 'Back to Account',

@@ -4,6 +4,7 @@ import type { Translation } from '../types';
 export const chat: Translation<typeof english> = {
   inbox: {
     filters: { all: 'ទាំងអស់', buyer: 'ទិញ', seller: 'លក់' },
+    notSent: 'មានសារផ្ញើមិនបាន',
     ownPreview: 'អ្នក៖ {{text}}',
     emptyTitle: 'មិនទាន់មានសារ',
     emptyMessages: {
@@ -27,7 +28,6 @@ export const chat: Translation<typeof english> = {
   adUnavailable: 'លែងមានហើយ',
   adGone: 'ការផ្សាយនេះលែងមានហើយ។ អ្នកនៅតែអាចអានការសន្ទនានេះបាន។',
   options: 'ជម្រើសការសន្ទនា',
-  viewAd: 'មើលការផ្សាយ',
   block: {
     action: 'ទប់ស្កាត់ {{name}}',
     confirmTitle: 'ទប់ស្កាត់ {{name}}?',
@@ -38,7 +38,6 @@ export const chat: Translation<typeof english> = {
     unblockUser: 'ឈប់ទប់ស្កាត់ {{name}}',
     unblocked: 'បានឈប់ទប់ស្កាត់ {{name}}។',
     listTitle: 'អ្នកដែលបានទប់ស្កាត់',
-    blockedOn: 'ទប់ស្កាត់នៅ {{date}}',
     emptyTitle: 'មិនមាននរណាត្រូវទប់ស្កាត់',
     emptyMessage: 'ដើម្បីកុំឱ្យនរណាម្នាក់ផ្ញើសារមក សូមទប់ស្កាត់ពីម៉ឺនុយក្នុងការសន្ទនា។',
     backToAccount: 'ត្រឡប់ទៅគណនី',

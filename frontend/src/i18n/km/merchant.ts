@@ -51,7 +51,7 @@ export const merchant: Translation<typeof english> = {
     },
     outsideHours: 'ពេលនេះក្រៅម៉ោងបើកហាង។ អតិថិជនអាចកម្ម៉ង់បានវិញចាប់ពីម៉ោង {{time}}។',
     notApproved: 'ហាងរបស់អ្នកមិនអាចទទួលការកម្ម៉ង់ថ្មីបានទេ។ សូមបញ្ចប់ការកម្ម៉ង់ដែលនៅសល់។',
-    cancelled: 'ការកម្ម៉ង់ {{number}} នឹងគ្មានអ្នកមកយកទេ។ {{reason}}។',
+    cancelled: 'កុំរៀបចំការកម្ម៉ង់ {{number}}។ {{reason}}។',
     dismiss: 'យល់ហើយ',
   },
   order: {
@@ -85,8 +85,6 @@ export const merchant: Translation<typeof english> = {
     removeLabel: 'ដក {{name}} ចេញ',
     confirmTitle: 'ដក {{name}} ចេញ?',
     confirmMessage: 'យើងនឹងប្រាប់អតិថិជន ហើយបន្ថយតម្លៃសរុប។ មិនអាចដាក់ចូលវិញបានទេ។',
-    removed: 'បានដក {{name}} ចេញ។ ដាក់ថាអស់ក្នុងបញ្ជីទំនិញដែរទេ?',
-    markProduct: 'ដាក់ថាអស់',
     lastLine: 'ការកម្ម៉ង់នេះមានទំនិញតែមួយមុខ។ បើអស់ សូមបញ្ចប់ការកម្ម៉ង់ខាងក្រោម។',
   },
   ending: {
@@ -96,7 +94,10 @@ export const merchant: Translation<typeof english> = {
     reasonRequired: 'សូមជ្រើសមូលហេតុមួយ។',
     note: 'សារទៅអតិថិជន',
   },
-  photoUploading: 'សូមរង់ចាំរូបថតបញ្ចូលរួចសិន។',
+  form: {
+    uploading: 'សូមរង់ចាំរូបថតបញ្ចូលរួចសិន។',
+    invalid: 'សូមពិនិត្យកន្លែងដែលមានពណ៌ក្រហម។',
+  },
   amount: {
     preview: 'អតិថិជនឃើញ {{usd}} · {{khr}}',
     currencies: { USD: 'ដុល្លារ', KHR: 'រៀល' },
@@ -107,11 +108,10 @@ export const merchant: Translation<typeof english> = {
     category: 'តើអ្នកលក់អ្វី?',
     photo: 'រូបថតហាង',
     phone: 'លេខទូរសព្ទហាង',
-    phoneHint: 'អតិថិជន និងអ្នកបើកបរ ហៅមកលេខនេះអំពីការកម្ម៉ង់។',
+    phoneHint: 'មានតែអតិថិជន និងអ្នកបើកបរនៃការកម្ម៉ង់ដែលកំពុងដំណើរការទេ ដែលអាចហៅបាន។',
     deliveryHeading: 'ការដឹកជញ្ជូន',
     location: 'ទីតាំងហាង',
     pickLocation: 'ដៅទីតាំងលើផែនទី',
-    locationRequired: 'សូមជ្រើសទីតាំងហាងរបស់អ្នក។',
     locationHint: 'អ្នកបើកបរមកយកឥវ៉ាន់នៅទីនេះ',
     radius: 'ដឹកឆ្ងាយបំផុត',
     minOrder: 'ការកម្ម៉ង់អប្បបរមា',

@@ -6,39 +6,22 @@ import { AppText, Avatar, Button, Column, ListRow, Notice } from '../../../compo
 import type { ProjectedOrder } from '../../../services/actionQueue';
 import { requestConfirmation } from '../../../services/confirmation';
 import { useIsOnline } from '../../../services/connectivity';
-import { useBackendMutation } from '../../../services/operations';
-import { showToast } from '../../../services/toast';
+import { useOperationMutation } from '../../../services/operations';
 import { CallButton } from '../../orders/CallButton';
-import { formatItem, joinTextParts } from '../../orders/orderText';
 
 function SoldOutLines({ order }: { order: ProjectedOrder }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const markUnavailable = useBackendMutation(
-    (backend, productId: string) =>
-      backend.updateDocument('products', productId, { available: false }),
-    { invalidates: ['products', 'searchStoreProducts'] },
-  );
-  const removal = useBackendMutation(
-    (backend, { lineId }: OrderItem) =>
-      backend.callOperation('removeOrderItem', { orderId: order.id, lineId }),
-    {
-      onSuccess: (_output, { name, productId }) =>
-        showToast(t('merchant.soldOut.removed', { name }), {
-          label: t('merchant.soldOut.markProduct'),
-          onPress: () => markUnavailable.mutate(productId),
-        }),
-    },
-  );
+  const removal = useOperationMutation('removeOrderItem');
 
-  async function removeLine(item: OrderItem) {
+  async function removeLine({ lineId, name }: OrderItem) {
     const isConfirmed = await requestConfirmation({
-      title: t('merchant.soldOut.confirmTitle', { name: item.name }),
+      title: t('merchant.soldOut.confirmTitle', { name }),
       message: t('merchant.soldOut.confirmMessage'),
       confirmLabel: t('common.remove'),
       isDestructive: true,
     });
-    if (isConfirmed) removal.mutate(item);
+    if (isConfirmed) removal.mutate({ orderId: order.id, lineId });
   }
 
   if (order.items.length === 1) {
@@ -55,8 +38,10 @@ function SoldOutLines({ order }: { order: ProjectedOrder }) {
       {order.items.map((item) => (
         <ListRow
           key={item.lineId}
-          title={formatItem(item)}
-          subtitle={joinTextParts([formatUsd(calculateSubtotalCents([item])), item.note])}
+          title={`${item.qty} × ${item.name}`}
+          subtitle={[formatUsd(calculateSubtotalCents([item])), item.note]
+            .filter(Boolean)
+            .join(' · ')}
           trailing={
             <Button
               isCompact

@@ -6,8 +6,7 @@ import { dismissCancellation, useOrderQueue } from './useOrderQueue';
 import { Column, Notice } from '../../../components';
 import { useServerTime } from '../../../services/serverClock';
 import { spacing } from '../../../theme';
-import { joinTextParts } from '../../orders/orderText';
-import { formatMinuteOfDay } from '../../stores/openingHours';
+import { formatMinuteOfDay } from '../store/minuteOfDay';
 
 export function QueueNotices({ store }: { store: Store }) {
   const { t } = useTranslation();
@@ -25,7 +24,7 @@ export function QueueNotices({ store }: { store: Store }) {
           <Notice
             icon="moon"
             message={t('merchant.queue.outsideHours', {
-              time: formatMinuteOfDay(store.openingHours.opensAt, now),
+              time: formatMinuteOfDay(store.openingHours.opensAt),
             })}
           />
         </Column>
@@ -48,11 +47,11 @@ export function QueueNotices({ store }: { store: Store }) {
         <Column key={id} style={styles.notice}>
           <Notice
             icon="cloud-upload-outline"
-            message={joinTextParts([
+            message={[
               displayNumber,
               t(`common.orderStatuses.${status}`),
               t('common.pendingAction'),
-            ])}
+            ].join(' · ')}
           />
         </Column>
       ))}

@@ -49,12 +49,11 @@ export function StoreForm({ store, phone }: { store: Store | null; phone: string
       footer={
         <SubmitButton
           label={t(needsReview ? 'merchant.store.submit' : 'common.save')}
-          disabledReason={isUploading ? t('merchant.photoUploading') : null}
+          disabledReason={isUploading ? t('merchant.form.uploading') : null}
           isLoading={save.isPending}
           onPress={handleSubmit(
             (input) => save.mutate(input),
-            // An invalid text field takes focus; the location can be out of view.
-            (errors) => errors.location && showToast(t('merchant.store.locationRequired')),
+            () => showToast(t('merchant.form.invalid')),
           )}
           testID="save-store"
         />
@@ -109,7 +108,7 @@ export function StoreForm({ store, phone }: { store: Store | null; phone: string
           <LocationField
             value={field.value}
             onChange={field.onChange}
-            error={fieldState.error && t('merchant.store.locationRequired')}
+            error={fieldState.error?.message}
           />
         )}
       />

@@ -1,0 +1,1 @@
+export { BrowseAdsScreen as default } from '../../../src/features/ads/BrowseAdsScreen';

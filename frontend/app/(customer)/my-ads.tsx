@@ -1,0 +1,1 @@
+export { MyAdsScreen as default } from '../../src/features/ads/MyAdsScreen';

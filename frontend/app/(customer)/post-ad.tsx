@@ -1,0 +1,1 @@
+export { PostAdScreen as default } from '../../src/features/ads/PostAdScreen';
