@@ -39,8 +39,7 @@ interface ShiftHeaderProps {
 
 export function ShiftHeader({ driver, pendingOnline, onChangeOnline }: ShiftHeaderProps) {
   const { t } = useTranslation();
-  const hasJob = driver.activeOrderId !== null;
-  const state = hasJob ? 'busy' : driver.online ? 'online' : 'offline';
+  const state = driver.online ? 'online' : 'offline';
   return (
     <Row gap="sm">
       <Card style={styles.card}>
@@ -50,15 +49,13 @@ export function ShiftHeader({ driver, pendingOnline, onChangeOnline }: ShiftHead
           </AppText>
           <TodaySummary driverId={driver.id} />
         </Column>
-        {!hasJob && (
-          <Toggle
-            label={t('driver.shift.toggle')}
-            value={pendingOnline ?? driver.online}
-            disabled={pendingOnline !== undefined}
-            onChange={onChangeOnline}
-            testID="online-toggle"
-          />
-        )}
+        <Toggle
+          label={t('driver.shift.toggle')}
+          value={pendingOnline ?? driver.online}
+          disabled={pendingOnline !== undefined}
+          onChange={onChangeOnline}
+          testID="online-toggle"
+        />
       </Card>
       <NotificationButton />
     </Row>

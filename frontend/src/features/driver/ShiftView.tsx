@@ -82,11 +82,14 @@ export function ShiftView({ driver }: { driver: DriverState }) {
     <MapScreen
       renderMap={(insets) => <OrderMap trip={trip} driver={driver} insets={insets} />}
       header={
-        <ShiftHeader
-          driver={driver}
-          pendingOnline={onlineToggle.isPending ? onlineToggle.variables : undefined}
-          onChangeOnline={onlineToggle.mutate}
-        />
+        // A job cannot be left by going offline, and its map needs the space.
+        driver.activeOrderId === null && (
+          <ShiftHeader
+            driver={driver}
+            pendingOnline={onlineToggle.isPending ? onlineToggle.variables : undefined}
+            onChangeOnline={onlineToggle.mutate}
+          />
+        )
       }
       footer={
         <>

@@ -1,3 +1,4 @@
+import { useBottomSheetModal } from '@gorhom/bottom-sheet';
 import { SECOND_MS } from '@super-delivery/domain';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
@@ -11,13 +12,15 @@ const ALERT_INTERVAL_MS = 4 * SECOND_MS;
 export function useOfferAlert(): void {
   const expiresAt = useOffer()?.expiresAt;
   const playAlertSound = useAlertSound();
+  const { dismissAll: dismissSheets } = useBottomSheetModal();
 
   useEffect(() => {
     if (expiresAt === undefined) return undefined;
+    dismissSheets();
     if (router.canDismiss()) router.dismissTo('/driver/home');
     else router.navigate('/driver/home');
     playAlertSound();
     const timer = setInterval(playAlertSound, ALERT_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [expiresAt, playAlertSound]);
+  }, [expiresAt, dismissSheets, playAlertSound]);
 }

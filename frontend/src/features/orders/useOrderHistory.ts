@@ -1,11 +1,9 @@
-import type { Order } from '@super-delivery/domain';
+import { ORDER_HISTORY_PAGE_SIZE, type Order } from '@super-delivery/domain';
 import { useEffect, useRef } from 'react';
 
 import { useInvalidateQueries } from '../../services/operations';
 import { useDocumentPages } from '../../services/pagedData';
 import { useCurrentUser } from '../../services/session';
-
-const HISTORY_PAGE_SIZE = 20;
 
 /** Pages the customer's ended orders, and refetches them when one leaves `activeOrders`. */
 export function useOrderHistory(activeOrders: Order[] | undefined) {
@@ -30,6 +28,6 @@ export function useOrderHistory(activeOrders: Order[] | undefined) {
       ['isActive', '==', false],
     ],
     orderBy: ['createdAt', 'desc'],
-    limit: HISTORY_PAGE_SIZE,
+    limit: ORDER_HISTORY_PAGE_SIZE,
   });
 }

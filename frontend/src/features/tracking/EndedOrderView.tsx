@@ -1,4 +1,4 @@
-import { isSuccessStatus, type Order } from '@super-delivery/domain';
+import { isSuccessStatus, toCents, type Order } from '@super-delivery/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,6 +9,7 @@ import {
   Column,
   getOrderArt,
   IllustrationTile,
+  Price,
   ScreenHeader,
   ScrollScreen,
   SubmitButton,
@@ -81,6 +82,9 @@ export function EndedOrderView({ order }: { order: Order }) {
         <AppText color="textSecondary" align="center">
           {explanation || formatOrderTitle(order, user.id)}
         </AppText>
+        {isSuccessStatus(order.status) && (
+          <Price variant="amount" cents={toCents(order.total)} khrRate={order.khrRate} />
+        )}
       </Column>
       {canRetry && order.type === 'ride' && (
         <RetryVehicleOptions order={order} value={retryVehicle} onChange={setRetryVehicle} />

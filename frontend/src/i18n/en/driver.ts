@@ -31,7 +31,6 @@ export const driver = {
   shift: {
     online: 'You are online',
     offline: 'You are off duty',
-    busy: 'You are on a job',
     toggle: 'Online for jobs',
     goOnline: 'Go online',
     today_one: 'Today · {{count}} job · {{amount}}',
@@ -67,7 +66,7 @@ export const driver = {
     collect: 'Collect in cash',
     collectFrom: {
       customer: 'Collect from customer',
-      passenger: 'Collect from passenger',
+      passenger: 'Collect at the end of the trip',
       sender: 'Collect from the sender at pickup',
       receiver: 'Collect from the receiver',
     },

@@ -33,7 +33,7 @@ export const tracking = {
   pay: 'Pay in cash',
   removedItems: 'Sold out and removed: {{items}}. Your total has been lowered.',
   approximatePin: 'A pin is approximate. The driver may call to find the address.',
-  viewDetails: 'Details',
+  viewDetails: 'View details',
   report: 'Report a problem',
   reorder: 'Reorder',
   notFoundTitle: 'Order not found',
@@ -43,7 +43,6 @@ export const tracking = {
     driver: 'Call the driver',
     store: 'Call the store',
     receiver: 'Call the receiver',
-    noDialer: 'This device cannot make calls. The number is {{phone}}.',
   },
   cancel: {
     delivery: 'Cancel order',

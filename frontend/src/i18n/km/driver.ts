@@ -34,7 +34,6 @@ export const driver: Translation<typeof english> = {
   shift: {
     online: 'កំពុងទទួលការងារ',
     offline: 'អ្នកកំពុងសម្រាក',
-    busy: 'អ្នកកំពុងធ្វើការ',
     toggle: 'បើកទទួលការងារ',
     goOnline: 'ចាប់ផ្ដើមទទួលការងារ',
     today_other: 'ថ្ងៃនេះ · {{count}} ជើង · {{amount}}',
@@ -67,7 +66,7 @@ export const driver: Translation<typeof english> = {
     collect: 'ត្រូវយកប្រាក់',
     collectFrom: {
       customer: 'យកពីអតិថិជន',
-      passenger: 'យកពីអ្នកដំណើរ',
+      passenger: 'យកពីអ្នកដំណើរ ពេលដល់គោលដៅ',
       sender: 'យកពីអ្នកផ្ញើ ពេលទៅយកកញ្ចប់',
       receiver: 'យកពីអ្នកទទួល',
     },

@@ -53,7 +53,6 @@ export const tracking: Translation<typeof english> = {
     driver: 'ទូរសព្ទទៅអ្នកបើកបរ',
     store: 'ទូរសព្ទទៅហាង',
     receiver: 'ទូរសព្ទទៅអ្នកទទួល',
-    noDialer: 'ឧបករណ៍នេះមិនអាចហៅទូរសព្ទបានទេ។ លេខគឺ {{phone}}។',
   },
   cancel: {
     delivery: 'បោះបង់ការកម្ម៉ង់',
