@@ -1,7 +1,7 @@
 import { memo, useId } from 'react';
 import { Defs, G, Path, Pattern, Rect } from 'react-native-svg';
 
-import { METERS_PER_UNIT, type Basemap } from './drawing';
+import { DRAWING_ZOOM, METERS_PER_UNIT, type Basemap } from './drawing';
 import { PARKS, PRIMARY_ROADS, RIVERS, SECONDARY_ROADS, STREET_GRIDS } from './sketch';
 
 export const MAP_COLORS = {
@@ -10,10 +10,16 @@ export const MAP_COLORS = {
   park: '#D6E8CB',
   road: '#FFFFFF',
   primaryRoad: '#FBE7BC',
+  building: '#E7E3D9',
   label: '#66625A',
+  landmark: '#7A6A4F',
   waterLabel: '#34626F',
 };
 
+const MIN_LOCAL_ROAD_ZOOM = 11.3;
+const MIN_BUILDING_ZOOM = 13.4;
+/** Roads widen with the zoom, but more slowly than the map's scale. */
+const ROAD_GROWTH_EXPONENT = 0.6;
 const STREET_TILE_SIZE = 240;
 /** One repeating tile of streets. Uneven spacing and dead ends keep it from looking like a mesh. */
 const STREET_TILE_PATH =
@@ -24,7 +30,7 @@ const STREET_TILE_PATH =
 interface LayerProps {
   /** Drawing units for one point of line width. */
   lineScale: number;
-  showsLocalRoads: boolean;
+  zoom: number;
 }
 
 function Roads({
@@ -44,7 +50,7 @@ function Roads({
   );
 }
 
-function StreetGrids({ lineScale }: { lineScale: number }) {
+function StreetGrids({ lineScale, zoom }: LayerProps) {
   // Pattern IDs are global in a browser, where several maps can be mounted.
   const idPrefix = useId();
   return STREET_GRIDS.map(({ degrees, path }) => {
@@ -60,6 +66,19 @@ function StreetGrids({ lineScale }: { lineScale: number }) {
             patternTransform={`rotate(${degrees})`}
           >
             <Rect width={STREET_TILE_SIZE} height={STREET_TILE_SIZE} fill={MAP_COLORS.land} />
+            {zoom >= MIN_BUILDING_ZOOM && (
+              <>
+                {/* A wide dashed line, with its middle erased, leaves a row of houses on each side. */}
+                <Path
+                  d={STREET_TILE_PATH}
+                  stroke={MAP_COLORS.building}
+                  strokeWidth={20}
+                  strokeDasharray={[7, 1.5, 4, 1.5, 10, 3]}
+                  strokeLinecap="butt"
+                />
+                <Path d={STREET_TILE_PATH} stroke={MAP_COLORS.land} strokeWidth={6} />
+              </>
+            )}
             <Path d={STREET_TILE_PATH} stroke={MAP_COLORS.road} strokeWidth={2.6 * lineScale} />
           </Pattern>
         </Defs>
@@ -69,10 +88,10 @@ function StreetGrids({ lineScale }: { lineScale: number }) {
   });
 }
 
-function SketchLayers({ lineScale, showsLocalRoads }: LayerProps) {
+function SketchLayers({ lineScale, zoom }: LayerProps) {
   return (
     <>
-      {showsLocalRoads && <StreetGrids lineScale={lineScale} />}
+      {zoom >= MIN_LOCAL_ROAD_ZOOM && <StreetGrids lineScale={lineScale} zoom={zoom} />}
       <Path d={PARKS} fill={MAP_COLORS.park} />
       {RIVERS.map(({ name, path, widthMeters }) => (
         <Path
@@ -87,12 +106,12 @@ function SketchLayers({ lineScale, showsLocalRoads }: LayerProps) {
   );
 }
 
-function SurveyLayers({ basemap, lineScale, showsLocalRoads }: LayerProps & { basemap: Basemap }) {
+function SurveyLayers({ basemap, lineScale, zoom }: LayerProps & { basemap: Basemap }) {
   return (
     <>
       <Path d={basemap.water} fill={MAP_COLORS.water} fillRule="evenodd" />
       <Path d={basemap.park} fill={MAP_COLORS.park} />
-      {showsLocalRoads && (
+      {zoom >= MIN_LOCAL_ROAD_ZOOM && (
         <Path d={basemap.road_local} stroke={MAP_COLORS.road} strokeWidth={2.6 * lineScale} />
       )}
       <Roads
@@ -107,8 +126,12 @@ function SurveyLayers({ basemap, lineScale, showsLocalRoads }: LayerProps & { ba
 /** Draws `basemap`, or the sketch when it is null. */
 export const BasemapLayers = memo(function BasemapLayers({
   basemap,
-  ...props
-}: LayerProps & { basemap: Basemap | null }) {
+  zoom,
+}: {
+  basemap: Basemap | null;
+  zoom: number;
+}) {
+  const props = { zoom, lineScale: 2 ** ((zoom - DRAWING_ZOOM) * (ROAD_GROWTH_EXPONENT - 1)) };
   return (
     <G fill="none" strokeLinecap="round" strokeLinejoin="round">
       {basemap ? <SurveyLayers basemap={basemap} {...props} /> : <SketchLayers {...props} />}

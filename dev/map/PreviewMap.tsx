@@ -13,21 +13,17 @@ import {
 } from '@super-delivery/frontend/src/features/map/projection';
 import { useMapSize } from '@super-delivery/frontend/src/features/map/useMapSize';
 import type { MapMarker, MapViewProps } from '@super-delivery/frontend/src/services/map';
-import { fontFamilies } from '@super-delivery/frontend/src/theme';
 import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Svg, { G, Path, Text } from 'react-native-svg';
+import Svg, { G, Path } from 'react-native-svg';
 
 import { BasemapLayers, MAP_COLORS } from './BasemapLayers';
 import { createLinePath, DRAWING_ZOOM, toDrawingPoint } from './drawing';
+import { Labels } from './Labels';
 import { usePreviewMapState } from './previewMapState';
-import { LABELS } from './sketch';
 import { useViewport } from './useViewport';
 
-const MIN_DETAIL_ZOOM = 11.3;
-/** Roads widen with the zoom, but more slowly than the map's scale. */
-const ROAD_GROWTH_EXPONENT = 0.6;
 const WHEEL_PIXELS_PER_ZOOM_LEVEL = 300;
 
 type Locate = (position: MapMarker['position']) => Point;
@@ -40,22 +36,6 @@ function Marker({ marker, locate }: { marker: MapMarker; locate: Locate }) {
       <MarkerBadge marker={animatedMarker} />
     </View>
   );
-}
-
-function Labels({ locate }: { locate: Locate }) {
-  return LABELS.map(({ text, isWater, ...position }) => (
-    <Text
-      key={text}
-      {...locate(position)}
-      fill={isWater ? MAP_COLORS.waterLabel : MAP_COLORS.label}
-      fontFamily={fontFamilies.regular}
-      fontSize={10}
-      letterSpacing={isWater ? 0.4 : 0.9}
-      textAnchor="middle"
-    >
-      {isWater ? text : text.toUpperCase()}
-    </Text>
-  ));
 }
 
 function MapCanvas({ size, ...props }: MapViewProps & { size: Size }) {
@@ -78,7 +58,6 @@ function MapCanvas({ size, ...props }: MapViewProps & { size: Size }) {
     const { x, y } = toDrawingPoint(position);
     return { x: offsetX + x * scale, y: offsetY + y * scale };
   };
-  const showsDetail = viewport.zoom >= MIN_DETAIL_ZOOM;
   // react-native-web forwards onWheel, which React Native's types do not declare.
   const wheelProps = isInteractive && {
     onWheel: ({ deltaY }: { deltaY: number }) => zoomBy(-deltaY / WHEEL_PIXELS_PER_ZOOM_LEVEL),
@@ -89,11 +68,7 @@ function MapCanvas({ size, ...props }: MapViewProps & { size: Size }) {
       <View aria-hidden collapsable={false} style={StyleSheet.absoluteFill} {...wheelProps}>
         <Svg {...size}>
           <G transform={`translate(${offsetX} ${offsetY}) scale(${scale})`}>
-            <BasemapLayers
-              basemap={basemap}
-              lineScale={scale ** (ROAD_GROWTH_EXPONENT - 1)}
-              showsLocalRoads={showsDetail}
-            />
+            <BasemapLayers basemap={basemap} zoom={viewport.zoom} />
             {area && (
               <Path
                 d={createLinePath(createCircleRing(area.center, area.radiusMeters))}
@@ -114,7 +89,12 @@ function MapCanvas({ size, ...props }: MapViewProps & { size: Size }) {
               />
             )}
           </G>
-          {showsDetail && <Labels locate={locate} />}
+          <Labels
+            zoom={viewport.zoom}
+            size={size}
+            locate={locate}
+            markerPositions={markers.map(({ position }) => position)}
+          />
         </Svg>
         {markers.map((marker) => (
           <Marker key={marker.id} marker={marker} locate={locate} />

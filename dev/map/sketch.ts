@@ -110,20 +110,23 @@ export const STREET_GRIDS = [
   },
 ].map(({ degrees, outline }) => ({ degrees, path: drawLines([outline]) }));
 
-export const LABELS = [
+export const DISTRICT_LABELS = [
   { text: 'Daun Penh', lat: 11.5742, lng: 104.9205 },
   { text: 'BKK 1', lat: 11.5495, lng: 104.9245 },
   { text: 'Toul Tom Poung', lat: 11.5385, lng: 104.9145 },
   { text: 'Toul Kork', lat: 11.577, lng: 104.897 },
   { text: 'Olympic', lat: 11.5535, lng: 104.9095 },
   { text: 'Orussey', lat: 11.5645, lng: 104.9135 },
-  { text: 'Royal Palace', lat: 11.5625, lng: 104.9285 },
+  { text: 'Chaktomuk', lat: 11.5595, lng: 104.927 },
   { text: 'Koh Pich', lat: 11.5445, lng: 104.942 },
   { text: 'Chroy Changvar', lat: 11.5945, lng: 104.9295 },
   { text: 'Sen Sok', lat: 11.593, lng: 104.879 },
   { text: 'Steung Meanchey', lat: 11.539, lng: 104.889 },
   { text: 'Chbar Ampov', lat: 11.527, lng: 104.948 },
   { text: 'Pochentong', lat: 11.556, lng: 104.853 },
-  { text: 'Tonle Sap', lat: 11.5795, lng: 104.9262, isWater: true },
-  { text: 'Mekong', lat: 11.562, lng: 104.949, isWater: true },
+];
+
+export const RIVER_LABELS = [
+  { text: 'Tonle Sap', lat: 11.5795, lng: 104.9262 },
+  { text: 'Mekong', lat: 11.562, lng: 104.949 },
 ];

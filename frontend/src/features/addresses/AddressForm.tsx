@@ -136,6 +136,9 @@ export function AddressForm({ address, isNew = false }: { address: Address; isNe
         label={t('addresses.form.text')}
         hint={t('addresses.form.textHint')}
         autoComplete="street-address"
+        multiline
+        submitBehavior="blurAndSubmit"
+        style={styles.textInput}
         testID="address-text"
       />
       <FormTextField
@@ -182,5 +185,6 @@ export function AddressForm({ address, isNew = false }: { address: Address; isNe
 }
 
 const styles = StyleSheet.create({
+  textInput: { minHeight: 72 },
   moveButton: { position: 'absolute', top: spacing.sm, right: spacing.sm },
 });

@@ -10,6 +10,7 @@ import { getPickerRequest, type PickedLocation, type PickerRequest } from './pic
 import { PinPanel } from './PinPanel';
 import { PlaceSearchList } from './PlaceSearchList';
 import { usePin, type Pin } from './usePin';
+import { usePinForm } from './usePinForm';
 import { Screen, ScreenHeader, SearchField } from '../../components';
 import { goBack } from '../../services/navigation';
 import { radius, spacing } from '../../theme';
@@ -19,7 +20,7 @@ function LocationPicker({ request }: { request: PickerRequest }) {
   const pinState = usePin(request);
   const [query, setQuery] = useState('');
   const [isSearching, setIsSearching] = useState(request.isTripStop);
-  const [typedText, setTypedText] = useState<string | null>(null);
+  const form = usePinForm({ pin: pinState.pin, initial: request.initial, onConfirm: finish });
 
   function finish(location: PickedLocation) {
     // A double tap must not leave the calling screen too.
@@ -29,15 +30,15 @@ function LocationPicker({ request }: { request: PickerRequest }) {
     request.resolve(location);
   }
 
-  function showMap(nextTypedText: string | null = null) {
+  function showMap() {
     Keyboard.dismiss();
     setIsSearching(false);
     setQuery('');
-    setTypedText(nextTypedText);
   }
 
   function selectPin(pin: Pin) {
     pinState.jumpTo(pin);
+    form.resetForPin(pin);
     showMap();
   }
 
@@ -47,7 +48,7 @@ function LocationPicker({ request }: { request: PickerRequest }) {
   }
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+    <KeyboardAvoidingView automaticOffset behavior="padding" style={styles.fill}>
       <Screen header={<ScreenHeader title={request.title} />} testID="pick-location-screen">
         <View style={styles.search}>
           <SearchField
@@ -66,24 +67,24 @@ function LocationPicker({ request }: { request: PickerRequest }) {
             offersSavedAddresses={request.offersSavedAddresses ?? true}
             onSelectPin={selectPin}
             onSelectKnownPlace={selectKnownPlace}
-            onShowMap={() => selectPin(pinState.pin)}
+            onShowMap={() => {
+              // The map mounts again, at the camera, which a drag does not update.
+              pinState.jumpTo(pinState.pin);
+              showMap();
+            }}
             onLocate={() => {
               selectPin(pinState.pin);
               void pinState.jumpToCurrentPosition();
             }}
             onTypeAddress={() => {
               pinState.jumpToFallback();
-              showMap(query.trim());
+              form.startTyping(query.trim());
+              showMap();
             }}
           />
         ) : (
           <View style={styles.map}>
-            <PinPanel
-              request={request}
-              pinState={pinState}
-              typedText={typedText}
-              onConfirm={finish}
-            />
+            <PinPanel pinState={pinState} form={form} asksForNote={request.asksForNote ?? false} />
           </View>
         )}
       </Screen>

@@ -49,7 +49,7 @@ export function PinMap({ hasFailed, isLocating, onLocate, ...mapProps }: PinMapP
         disabled={isLocating}
         style={[styles.locateButton, { bottom: insets.bottom + spacing.xxl }]}
         onPress={onLocate}
-        testID="locate"
+        testID="use-current-location"
       />
     </>
   );

@@ -1,57 +1,22 @@
-import { isInCambodia, locationSchema } from '@super-delivery/domain';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
-import type { PickedLocation, PickerRequest } from './pickLocation';
 import { PinMap } from './PinMap';
 import { PinSummary, PositionFailureNotice } from './PinSummary';
 import type { usePin } from './usePin';
-import { useReverseGeocode } from './useReverseGeocode';
+import type { usePinForm } from './usePinForm';
 import { Button, FormTextField, MapScreen, Notice, Tag } from '../../components';
-import { useSchemaForm } from '../../services/forms';
-
-const typedAddressSchema = z.object({
-  text: locationSchema.shape.text,
-  note: locationSchema.shape.note,
-});
-const namedPinSchema = typedAddressSchema.extend({ text: z.string() });
 
 interface PinPanelProps {
-  request: PickerRequest;
   pinState: ReturnType<typeof usePin>;
-  /** The start of an address that the user chose to type, or null. */
-  typedText: string | null;
-  onConfirm: (location: PickedLocation) => void;
+  form: ReturnType<typeof usePinForm>;
+  asksForNote: boolean;
 }
 
-/** The map and the panel that confirms its pin. It asks for a typed address when a lookup fails. */
-export function PinPanel({ request, pinState, typedText, onConfirm }: PinPanelProps) {
+/** The map and the panel that confirms its pin. */
+export function PinPanel({ pinState, form, asksForNote }: PinPanelProps) {
   const { t } = useTranslation();
-  const { pin, isLocating, positionFailure } = pinState;
-  const [hasMapFailed, setHasMapFailed] = useState(false);
-  const isInside = isInCambodia(pin);
-  const isApproximate = pin.isApproximate ?? false;
-  const geocode = useReverseGeocode(isInside && !pin.areaText ? pin : null);
-  const pinText = pin.text ?? geocode.description?.text;
-  const lacksName = geocode.hasFailed && pinText === undefined;
-  const isTyping = typedText !== null || lacksName || (hasMapFailed && isApproximate);
-  const form = useSchemaForm(isTyping ? typedAddressSchema : namedPinSchema, {
-    text: typedText ?? pin.text ?? '',
-    note: pin.note ?? '',
-  });
-
-  const confirmPin = form.handleSubmit(({ text, note }) =>
-    onConfirm({
-      lat: pin.lat,
-      lng: pin.lng,
-      text: isTyping ? text : (pinText ?? text),
-      note,
-      isApproximate,
-      areaText: pin.areaText || geocode.description?.areaText || t('addresses.picker.country'),
-    }),
-  );
-
+  const { isLocating, positionFailure } = pinState;
+  const { pinText, isInside, isApproximate, isTyping, lacksName, hasMapFailed } = form;
   return (
     <MapScreen
       renderMap={(insets) => (
@@ -61,7 +26,7 @@ export function PinPanel({ request, pinState, typedText, onConfirm }: PinPanelPr
           hasFailed={hasMapFailed}
           isLocating={isLocating}
           onCenterChange={pinState.dragTo}
-          onLoadError={() => setHasMapFailed(true)}
+          onLoadError={form.reportMapFailure}
           onLocate={pinState.jumpToCurrentPosition}
         />
       )}
@@ -69,8 +34,8 @@ export function PinPanel({ request, pinState, typedText, onConfirm }: PinPanelPr
         <Button
           label={t('addresses.picker.confirm')}
           disabled={!isInside}
-          isLoading={geocode.isLoading}
-          onPress={() => void confirmPin()}
+          isLoading={form.isNaming}
+          onPress={() => void form.confirmPin()}
           testID="confirm-location"
         />
       }
@@ -98,7 +63,7 @@ export function PinPanel({ request, pinState, typedText, onConfirm }: PinPanelPr
       {isApproximate && (
         <Tag tone="warning" icon="location" label={t('common.route.approximate')} />
       )}
-      {request.asksForNote && (
+      {asksForNote && (
         <FormTextField
           isLabelHidden
           control={form.control}

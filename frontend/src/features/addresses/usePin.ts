@@ -7,7 +7,7 @@ import { i18n } from '../../i18n';
 import type { MapCamera } from '../../services/map';
 import { showToast } from '../../services/toast';
 
-export const PIN_ZOOM = 15;
+export const PIN_ZOOM = 14.6;
 
 export interface Pin extends Coordinates {
   /** Missing texts come from reverse geocoding. */

@@ -19,7 +19,7 @@ export interface Size {
 
 export const MIN_ZOOM = 5;
 export const MAX_ZOOM = 18;
-const MAX_FIT_ZOOM = 15.5;
+const MAX_FIT_ZOOM = 14;
 /** Keeps the largest marker inside the visible area. */
 const FIT_PADDING = 48;
 const MIN_FIT_LENGTH = 40;
