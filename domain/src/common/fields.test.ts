@@ -18,6 +18,10 @@ it('names the limit of a name that is too long', () => {
   });
 });
 
+it('removes half of an emoji', () => {
+  expect(nameSchema.parse('Dara 🍜\ud83d')).toBe('Dara 🍜');
+});
+
 it('treats a name of zero-width spaces as missing', () => {
   expect(findError(nameSchema, '\u200b \u200b')?.errorReason).toBe('required');
 });

@@ -9,11 +9,14 @@ import { countCodePoints, normalizeNumericInput, removeZeroWidthCharacters } fro
 export const MAX_NAME_LENGTH = 80;
 export const MAX_NOTE_LENGTH = 300;
 const MAX_NUMERIC_INPUT_LENGTH = 40;
+/** Half of an emoji, which a cut paste leaves and Firestore refuses as invalid UTF-8. */
+const UNPAIRED_SURROGATES = /[\ud800-\udfff]/gu;
 
 /** Trimmed text whose length, in code points, is from `minLength` to `maxLength`. */
 export function createTextSchema(minLength: number, maxLength: number) {
   return z
     .string()
+    .overwrite((text) => text.replace(UNPAIRED_SURROGATES, ''))
     .trim()
     .superRefine((text, context) => {
       const length = countCodePoints(text);
