@@ -3,7 +3,7 @@ import path from 'node:path';
 import type { BackendContext, Task } from '@super-delivery/backend/src/core/context';
 import { executeJobs, executeOperation, executeTask } from '@super-delivery/backend/src/router';
 import type { OperationInput, OperationName, OperationOutput } from '@super-delivery/domain';
-import { remove, sortBy } from 'es-toolkit';
+import { remove, retry, sortBy } from 'es-toolkit';
 
 import { getFunctionsDirectory, readBasePort } from './cli/environment';
 import { LOOPBACK_HOST, PROJECT_ID } from './emulatorAddresses';
@@ -16,6 +16,11 @@ export function createFakeClock(startTime: number) {
     now: () => time,
     setTime: (nextTime: number) => void (time = nextTime),
   };
+}
+
+async function sendDelete(url: string): Promise<void> {
+  const response = await fetch(url, { method: 'DELETE' });
+  if (!response.ok) throw new Error(`DELETE ${url} returned ${response.status}`);
 }
 
 /**
@@ -68,10 +73,8 @@ export function createLocalBackend(projectId = PROJECT_ID) {
       `http://${process.env.FIRESTORE_EMULATOR_HOST}/emulator/v1/projects/${projectId}/databases/(default)/documents`,
       `http://${process.env.FIREBASE_AUTH_EMULATOR_HOST}/emulator/v1/projects/${projectId}/accounts`,
     ];
-    for (const url of urls) {
-      const response = await fetch(url, { method: 'DELETE' });
-      if (!response.ok) throw new Error(`DELETE ${url} returned ${response.status}`);
-    }
+    // The Firestore emulator answers 500 when it notifies a listener that is closing.
+    for (const url of urls) await retry(() => sendDelete(url), { retries: 3, delay: 200 });
     clock.setTime(Date.now());
     smsSender.messages.length = 0;
     scheduledTasks.length = 0;

@@ -1,13 +1,6 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
 
-import {
-  AggregateQuery,
-  Firestore,
-  Query,
-  QuerySnapshot,
-  Transaction,
-  WriteBatch,
-} from 'firebase-admin/firestore';
+import { Firestore, Query, QuerySnapshot, Transaction, WriteBatch } from 'firebase-admin/firestore';
 
 export interface FirestoreUsage {
   readCount: number;
@@ -35,6 +28,11 @@ function observeMethod(
     return result;
   });
 }
+
+// The SDK exports this class as a type only.
+const AggregateQuery = new Firestore().collection('unused').count().constructor as {
+  prototype: object;
+};
 
 // `DocumentReference.get` calls `Firestore.getAll`, and every write goes through a `WriteBatch`.
 const READ_METHODS = [
