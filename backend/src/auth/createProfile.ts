@@ -1,8 +1,8 @@
 import { OperationError } from '@super-delivery/domain';
 
 import { getCollection } from '../core/collections';
-import { hashWithSecret } from '../core/hashing';
 import { definePublicOperation, requireUid } from '../core/operation';
+import { getSuspendedPhoneReference } from '../users/suspendedPhones';
 
 /** The role is set once: a repeated call leaves the existing profile unchanged. */
 export const createProfile = definePublicOperation(
@@ -14,9 +14,7 @@ export const createProfile = definePublicOperation(
     if (!phone) throw new OperationError('unauthenticated', `Auth user ${uid} has no phone number`);
 
     const reference = getCollection(context, 'users').doc(uid);
-    const suspension = await context.firestore
-      .doc(`suspendedPhones/${hashWithSecret(context, phone)}`)
-      .get();
+    const suspension = await getSuspendedPhoneReference(context, phone).get();
     await context.firestore.runTransaction(async (transaction) => {
       if ((await transaction.get(reference)).exists) return;
       transaction.create(reference, {

@@ -12,11 +12,20 @@ interface MapScreenProps extends PropsWithChildren {
   header?: ReactNode;
   /** Stays visible under the panel's scrolling content. */
   footer?: ReactNode;
+  /** The panel scrolls back to the top when it changes. */
+  contentKey?: string;
   testID?: string;
 }
 
 /** A map above a white panel that is as tall as its content and scrolls when it must. */
-export function MapScreen({ renderMap, header, footer, children, testID }: MapScreenProps) {
+export function MapScreen({
+  renderMap,
+  header,
+  footer,
+  contentKey,
+  children,
+  testID,
+}: MapScreenProps) {
   const [headerHeight, setHeaderHeight] = useState(0);
   const topInset = useTopInset();
   const bottomInset = useBottomInset();
@@ -30,7 +39,11 @@ export function MapScreen({ renderMap, header, footer, children, testID }: MapSc
         {header}
       </View>
       <View style={[styles.panel, { paddingBottom: bottomInset }]}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <ScrollView
+          key={contentKey}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
           {children}
         </ScrollView>
         {footer && <View style={styles.footer}>{footer}</View>}

@@ -30,8 +30,8 @@ export function NotificationBanner() {
   const handleMessage = useEffectEvent((message: Notification) => {
     const { href, title } = describeNotification(message.payload, role);
     invalidateQueries(['notifications']);
-    // A driver's or merchant's home drops an ended order, so only the banner says why it left.
-    if (role === 'customer' && href === pathname) return markRead([message]);
+    // A driver's home drops a cancelled job, so only the banner says why it left.
+    if (role !== 'driver' && href === pathname) return markRead([message]);
     setNotification(message);
     AccessibilityInfo.announceForAccessibility(title);
   });
