@@ -1,6 +1,8 @@
-import { formatUsd, OperationError, type ErrorReason } from '@super-delivery/domain';
+import { formatUsd } from '@super-delivery/domain';
 import { router } from 'expo-router';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { Cart, Seller } from './cart';
 import { CartLineList } from './CartLineList';
@@ -24,19 +26,9 @@ import { formatError } from '../../i18n/format';
 import { isNetworkError } from '../../services/connectivity';
 import { spacing } from '../../theme';
 
-/** Refusals that `useCheckoutProblems` explains, with their fix, once its data is refreshed. */
-const EXPLAINED_REASONS: ErrorReason[] = [
-  'store_closed',
-  'address_out_of_range',
-  'below_minimum_order',
-  'product_unavailable',
-  'price_changed',
-];
-
 function PlaceOrderError({ error }: { error: Error | null }) {
   const { t } = useTranslation();
   if (!error) return null;
-  if (error instanceof OperationError && EXPLAINED_REASONS.includes(error.errorReason)) return null;
   const message = isNetworkError(error) ? t('cart.checkout.unconfirmed') : formatError(error);
   return <Notice tone="error" message={message} testID="place-order-error" />;
 }
@@ -46,13 +38,20 @@ function CheckoutForm({ cart, seller }: { cart: Cart; seller: Seller }) {
   const checkout = useCheckout(cart, seller);
   const problems = useCheckoutProblems(checkout, seller);
   const disabledReason = problems[0]?.summary;
+  const { placeError, clearPlaceError } = checkout;
+
+  // A problem explains the server's refusal and offers its fix, so it replaces the error.
+  useEffect(() => {
+    if (placeError && disabledReason) clearPlaceError();
+  }, [placeError, disabledReason, clearPlaceError]);
+
   return (
     <ScrollScreen
       testID="checkout-screen"
       header={<ScreenHeader title={t('cart.checkout.title')} />}
       footer={
         <>
-          <PlaceOrderError error={checkout.placeError} />
+          <PlaceOrderError error={placeError} />
           <SubmitButton
             label={t('cart.checkout.placeOrder', { total: formatUsd(checkout.quote.totalCents) })}
             disabledReason={disabledReason}
@@ -66,9 +65,9 @@ function CheckoutForm({ cart, seller }: { cart: Cart; seller: Seller }) {
       {problems.map(
         ({ id, notice }) => notice && <Notice key={id} testID={`problem-${id}`} {...notice} />,
       )}
-      <Card style={{ paddingVertical: spacing.xs, gap: 0 }}>
-        <Row gap="sm" style={{ marginBottom: -spacing.sm }}>
-          <AppText variant="overline" color="primary" numberOfLines={1} style={{ flex: 1 }}>
+      <Card style={styles.itemsCard}>
+        <Row gap="sm" style={styles.sellerRow}>
+          <AppText variant="overline" color="primary" numberOfLines={1} style={styles.sellerName}>
             {seller.name}
           </AppText>
           <Button
@@ -106,3 +105,9 @@ export function CheckoutScreen() {
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  itemsCard: { paddingVertical: spacing.xs, gap: 0 },
+  sellerRow: { marginBottom: -spacing.sm },
+  sellerName: { flex: 1 },
+});

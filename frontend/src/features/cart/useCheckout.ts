@@ -103,6 +103,7 @@ export function useCheckout(cart: Cart, seller: Seller) {
     placeOrder,
     isPlacing: creation.isPending || orderId !== undefined,
     placeError: creation.error,
+    clearPlaceError: creation.reset,
   };
 }
 

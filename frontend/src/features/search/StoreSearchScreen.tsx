@@ -1,10 +1,11 @@
 import { MIN_SEARCH_LENGTH, type Store } from '@super-delivery/domain';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 
 import { NoResults } from './NoResults';
 import { SearchHeader } from './SearchHeader';
 import { useSearchText } from './useSearchText';
-import { Column, EmptyState, QueryList, Screen } from '../../components';
+import { EmptyState, QueryList, Screen } from '../../components';
 import { useOperationPages } from '../../services/pagedData';
 import { CartBar } from '../cart/CartBar';
 import { createProductRows } from '../stores/catalogueRows';
@@ -37,16 +38,14 @@ function StoreSearch({ store }: { store: Store }) {
           emptyState={<NoResults query={query} onClear={() => setText('')} />}
         />
       ) : (
-        <Column fill>
-          <Column>
-            <EmptyState
-              illustration={store.category}
-              tint={store.category}
-              title={t('search.inStoreTitle')}
-              message={t('search.inStoreMessage', { limit: MIN_SEARCH_LENGTH })}
-            />
-          </Column>
-        </Column>
+        <ScrollView keyboardDismissMode="on-drag">
+          <EmptyState
+            illustration={store.category}
+            tint={store.category}
+            title={t('search.inStoreTitle')}
+            message={t('search.inStoreMessage', { limit: MIN_SEARCH_LENGTH })}
+          />
+        </ScrollView>
       )}
       <CartBar storeId={store.id} />
       {sheetProps && <ProductSheet seller={store} {...sheetProps} />}

@@ -2,6 +2,7 @@ import { toCents, type Product } from '@super-delivery/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { getColumnCount } from './catalogueRows';
 import {
   AppText,
   Card,
@@ -18,7 +19,8 @@ import type { Seller } from '../cart/cart';
 import { addToCart, changeProductQuantity, useProductQuantity } from '../cart/cartStore';
 
 /** The room that a row's price leaves for the control laid over its corner. */
-const STEPPER_WIDTH = 112;
+const STEPPER_WIDTH = 100;
+const TILE_PHOTO_HEIGHT = 136;
 
 interface ProductItemProps {
   seller: Seller;
@@ -34,7 +36,8 @@ function ProductControl(props: Omit<ProductItemProps, 'onOpen'> & { quantity: nu
     return (
       <IconButton
         icon="add"
-        variant="tonal"
+        variant={getColumnCount(seller.category) === 1 ? 'tonal' : 'raised'}
+        color="primary"
         label={t('common.increaseQuantity', { name: product.name })}
         onPress={() => void addToCart(seller, product)}
         testID={`add-product-${product.id}`}
@@ -116,8 +119,6 @@ export function ProductTile({ seller, product, onOpen }: ProductItemProps) {
     </View>
   );
 }
-
-const TILE_PHOTO_HEIGHT = 136;
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', padding: spacing.md, paddingBottom: spacing.sm },

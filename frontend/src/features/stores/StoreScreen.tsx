@@ -43,7 +43,7 @@ function StoreCatalogue({ store }: { store: Store }) {
     else void scrollToSection(id);
   }
 
-  const chips = sections.length > 0 && (
+  const chips = sections.length > 1 && (
     <SectionChips sections={sections} selectedId={selectedSection?.id} onSelect={selectSection} />
   );
   const header = (
