@@ -5,10 +5,10 @@ import { StyleSheet } from 'react-native';
 
 import { selectSection, useProductSearch } from './catalogueQueries';
 import { ProductRow } from './ProductRow';
-import { SectionChips } from './SectionChips';
 import { SectionProductList } from './SectionProductList';
 import { Column, EmptyState, QueryList, SearchField, type CategoryArt } from '../../components';
 import { spacing } from '../../theme';
+import { SectionChips } from '../stores/SectionChips';
 
 interface CatalogueBrowserProps {
   sections: Section[];
@@ -23,7 +23,7 @@ export function CatalogueBrowser({ sections, selectedSection, art }: CatalogueBr
   const searchResults = useProductSearch(searchText);
   return (
     <>
-      <Column gap="sm" style={styles.filters}>
+      <Column style={styles.search}>
         <SearchField
           placeholder={t('catalogue.search.placeholder')}
           value={searchText}
@@ -31,14 +31,16 @@ export function CatalogueBrowser({ sections, selectedSection, art }: CatalogueBr
           maxLength={MAX_NAME_LENGTH}
           testID="catalogue-search"
         />
-        {!searchResults && (
+      </Column>
+      {!searchResults && (
+        <Column>
           <SectionChips
             sections={sections}
             selectedId={selectedSection.id}
             onSelect={selectSection}
           />
-        )}
-      </Column>
+        </Column>
+      )}
       {searchResults ? (
         <QueryList
           query={searchResults}
@@ -63,6 +65,6 @@ export function CatalogueBrowser({ sections, selectedSection, art }: CatalogueBr
 }
 
 const styles = StyleSheet.create({
-  filters: { paddingHorizontal: spacing.screen },
+  search: { paddingHorizontal: spacing.screen, paddingBottom: spacing.xs },
   results: { paddingTop: spacing.md },
 });

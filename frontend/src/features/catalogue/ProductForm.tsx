@@ -81,11 +81,12 @@ export function ProductForm({
       footer={
         <SubmitButton
           label={t('common.save')}
-          disabledReason={isUploading ? t('merchant.form.uploading') : null}
+          disabledReason={isUploading ? t('merchant.photoUploading') : null}
           isLoading={save.isPending}
           onPress={handleSubmit(
             (values) => save.mutate({ ...values, requestId, productId: product?.id ?? null }),
-            () => showToast(t('merchant.form.invalid')),
+            // An invalid text field takes focus; the section can be out of view.
+            (errors) => errors.sectionId && showToast(t('catalogue.product.sectionRequired')),
           )}
           testID="save-product"
         />

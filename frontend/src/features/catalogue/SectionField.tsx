@@ -1,11 +1,13 @@
 import type { Section } from '@super-delivery/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { SectionChips } from './SectionChips';
 import { SectionSheet } from './SectionSheet';
 import { Button, Row } from '../../components';
+import { spacing } from '../../theme';
 import { FieldGroup } from '../merchant/FieldGroup';
+import { SectionChips } from '../stores/SectionChips';
 
 interface SectionFieldProps {
   sections: Section[];
@@ -24,7 +26,9 @@ export function SectionField({ sections, value, onChange, isInvalid }: SectionFi
       error={isInvalid ? t('catalogue.product.sectionRequired') : undefined}
     >
       {sections.length > 0 && (
-        <SectionChips sections={sections} selectedId={value} onSelect={onChange} />
+        <View style={styles.chips}>
+          <SectionChips sections={sections} selectedId={value} onSelect={onChange} />
+        </View>
       )}
       <Row>
         <Button
@@ -45,3 +49,5 @@ export function SectionField({ sections, value, onChange, isInvalid }: SectionFi
     </FieldGroup>
   );
 }
+
+const styles = StyleSheet.create({ chips: { marginHorizontal: -spacing.screen } });

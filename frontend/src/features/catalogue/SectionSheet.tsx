@@ -20,7 +20,7 @@ interface SectionFormProps {
 function DeleteSectionButton({ section, onDeleted }: { section: Section; onDeleted: () => void }) {
   const { t } = useTranslation();
   const deletion = useOperationMutation('deleteSection', {
-    invalidates: [...PRODUCT_READS],
+    invalidates: PRODUCT_READS,
     onSuccess: onDeleted,
   });
 

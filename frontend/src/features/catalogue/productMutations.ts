@@ -1,6 +1,17 @@
-import type { OperationInput, OperationOutput, Product } from '@super-delivery/domain';
-import { useQueryClient, type InfiniteData } from '@tanstack/react-query';
-import { omit } from 'es-toolkit';
+import type {
+  CollectionName,
+  OperationInput,
+  OperationName,
+  OperationOutput,
+  Product,
+} from '@super-delivery/domain';
+import {
+  useQueryClient,
+  type InfiniteData,
+  type QueryClient,
+  type QueryKey,
+} from '@tanstack/react-query';
+import { isEqual, omit } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
 import { selectSection } from './catalogueQueries';
@@ -14,8 +25,22 @@ import { showToast } from '../../services/toast';
 export type MoveDirection = OperationInput<'moveProduct'>['direction'];
 
 /** The cached reads that contain products. */
-export const PRODUCT_READS = ['products', 'searchStoreProducts'] as const;
-const invalidates = [...PRODUCT_READS];
+export const PRODUCT_READS: (CollectionName | OperationName)[] = [
+  'products',
+  'searchStoreProducts',
+];
+
+function updatePages<Page>(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  update: (page: Page) => Page,
+) {
+  queryClient.setQueriesData<InfiniteData<Page>>({ queryKey }, (data) => {
+    const nextData = data && { ...data, pages: data.pages.map(update) };
+    // A write marks a query as fresh, so an unaffected query is not written.
+    return isEqual(nextData, data) ? undefined : nextData;
+  });
+}
 
 /**
  * Product lists are paged and have no listener. Returns a function that applies `update` to every
@@ -25,17 +50,11 @@ function useProductCacheUpdate() {
   const queryClient = useQueryClient();
   return (update: (product: Product) => Product | null) => {
     const updateAll = (products: Product[]) => products.flatMap((product) => update(product) ?? []);
-    queryClient.setQueriesData<InfiniteData<Product[]>>(
-      { queryKey: ['documentPages', 'products'] },
-      (data) => data && { ...data, pages: data.pages.map(updateAll) },
-    );
-    queryClient.setQueriesData<InfiniteData<OperationOutput<'searchStoreProducts'>>>(
-      { queryKey: ['operationPages', 'searchStoreProducts'] },
-      (data) =>
-        data && {
-          ...data,
-          pages: data.pages.map((page) => ({ ...page, items: updateAll(page.items) })),
-        },
+    updatePages<Product[]>(queryClient, ['documentPages', 'products'], updateAll);
+    updatePages<OperationOutput<'searchStoreProducts'>>(
+      queryClient,
+      ['operationPages', 'searchStoreProducts'],
+      (page) => ({ ...page, items: updateAll(page.items) }),
     );
   };
 }
@@ -49,7 +68,7 @@ export function useSaveProductMutation() {
       const fields = omit(input, ['requestId', 'productId']);
       updateCache((product) => (product.id === productId ? { ...product, ...fields } : product));
       // A cache update marks its query as fresh, so the invalidation must follow it.
-      invalidateQueries(invalidates);
+      invalidateQueries(PRODUCT_READS);
       selectSection(input.sectionId);
       showToast(t('catalogue.product.saved', { name: input.name }));
     },
@@ -62,7 +81,7 @@ export function useDeleteProductMutation() {
   return useOperationMutation('deleteProduct', {
     onSuccess(_output, { productId }) {
       updateCache((product) => (product.id === productId ? null : product));
-      invalidateQueries(invalidates);
+      invalidateQueries(PRODUCT_READS);
     },
   });
 }
@@ -76,6 +95,8 @@ export function useAvailabilityMutation() {
       showAvailability(available);
       try {
         await backend.updateDocument('products', id, { available });
+        // A refetch during the write can have restored the previous value.
+        showAvailability(available);
       } catch (error) {
         showAvailability(!available);
         throw error;
@@ -104,6 +125,6 @@ export function useMoveProductMutation() {
       }
       return backend.callOperation('moveProduct', { productId: product.id, direction });
     },
-    { invalidates, onError: () => invalidateQueries(invalidates) },
+    { invalidates: PRODUCT_READS, onError: () => invalidateQueries(PRODUCT_READS) },
   );
 }

@@ -3,12 +3,7 @@ import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput } from 'react-native';
 
-import {
-  changeAmountText,
-  CURRENCY_SYMBOLS,
-  parseAmountCents,
-  type AmountInput,
-} from './amountInput';
+import { changeAmountText, parseAmountCents, type AmountInput } from './amountInput';
 import { Chip, Row, TextField } from '../../components';
 import { useSettings } from '../../services/settings';
 import { spacing } from '../../theme';
@@ -50,8 +45,7 @@ export function AmountField({ value, onChange, hint, ...props }: AmountFieldProp
           {CURRENCIES.map((currency) => (
             <Chip
               key={currency}
-              label={CURRENCY_SYMBOLS[currency]}
-              aria-label={t(`merchant.amount.currencies.${currency}`)}
+              label={t(`merchant.amount.currencies.${currency}`)}
               isSelected={currency === value.currency}
               onPress={() => onChange({ ...value, currency })}
               testID={`${props.testID}-${currency.toLowerCase()}`}

@@ -18,7 +18,7 @@ export interface AmountInput {
   currency: Currency;
 }
 
-export const CURRENCY_SYMBOLS: Record<Currency, string> = { USD: '$', KHR: '៛' };
+const CURRENCY_SYMBOLS: Record<Currency, string> = { USD: '$', KHR: '៛' };
 
 export function createAmountInput(usd: number | undefined): AmountInput {
   return { text: usd?.toFixed(2) ?? '', currency: 'USD' };

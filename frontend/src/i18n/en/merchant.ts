@@ -48,7 +48,7 @@ export const merchant = {
     },
     outsideHours: 'It is outside your opening hours. Customers can order again from {{time}}.',
     notApproved: 'Your store cannot take new orders. Please finish the ones you have.',
-    cancelled: 'Do not prepare order {{number}}. {{reason}}.',
+    cancelled: 'Order {{number}} will not be collected. {{reason}}.',
     dismiss: 'Got it',
   },
   order: {
@@ -83,6 +83,8 @@ export const merchant = {
     removeLabel: 'Remove {{name}}',
     confirmTitle: 'Remove {{name}}?',
     confirmMessage: 'We will tell the customer and lower the total. This cannot be undone.',
+    removed: '{{name}} removed. Is it sold out for everyone?',
+    markProduct: 'Mark sold out',
     lastLine: 'This order has one item. If it is sold out, end the order below.',
   },
   ending: {
@@ -92,13 +94,10 @@ export const merchant = {
     reasonRequired: 'Choose a reason.',
     note: 'Message to the customer',
   },
-  form: {
-    uploading: 'Wait for the photo to finish uploading.',
-    invalid: 'Please check the fields marked in red.',
-  },
+  photoUploading: 'Wait for the photo to finish uploading.',
   amount: {
     preview: 'Customers see {{usd}} · {{khr}}',
-    currencies: { USD: 'US dollars', KHR: 'Riel' },
+    currencies: { USD: 'USD', KHR: 'KHR' },
   },
   store: {
     editTitle: 'Store details',
@@ -106,10 +105,11 @@ export const merchant = {
     category: 'What do you sell?',
     photo: 'Cover photo',
     phone: 'Store phone',
-    phoneHint: 'Only the customer and driver of an open order can call it.',
+    phoneHint: 'Customers and drivers call it about their orders.',
     deliveryHeading: 'Delivery',
     location: 'Store location',
     pickLocation: 'Place the pin on the map',
+    locationRequired: 'Choose where your store is.',
     locationHint: 'Drivers collect orders here',
     radius: 'Deliver up to',
     minOrder: 'Minimum order',
@@ -119,7 +119,7 @@ export const merchant = {
   },
   hours: {
     heading: 'Opening hours',
-    toggle: 'Same hours every day',
+    toggle: 'Set daily hours',
     onHint: 'Orders stop by themselves outside these hours.',
     offHint: 'You open and close with the switch on Orders.',
     opensAt: 'Opens at',

@@ -51,7 +51,7 @@ export const merchant: Translation<typeof english> = {
     },
     outsideHours: 'ពេលនេះក្រៅម៉ោងបើកហាង។ អតិថិជនអាចកម្ម៉ង់បានវិញចាប់ពីម៉ោង {{time}}។',
     notApproved: 'ហាងរបស់អ្នកមិនអាចទទួលការកម្ម៉ង់ថ្មីបានទេ។ សូមបញ្ចប់ការកម្ម៉ង់ដែលនៅសល់។',
-    cancelled: 'កុំរៀបចំការកម្ម៉ង់ {{number}}។ {{reason}}។',
+    cancelled: 'ការកម្ម៉ង់ {{number}} នឹងគ្មានអ្នកមកយកទេ។ {{reason}}។',
     dismiss: 'យល់ហើយ',
   },
   order: {
@@ -85,6 +85,8 @@ export const merchant: Translation<typeof english> = {
     removeLabel: 'ដក {{name}} ចេញ',
     confirmTitle: 'ដក {{name}} ចេញ?',
     confirmMessage: 'យើងនឹងប្រាប់អតិថិជន ហើយបន្ថយតម្លៃសរុប។ មិនអាចដាក់ចូលវិញបានទេ។',
+    removed: 'បានដក {{name}} ចេញ។ ដាក់ថាអស់ក្នុងបញ្ជីទំនិញដែរទេ?',
+    markProduct: 'ដាក់ថាអស់',
     lastLine: 'ការកម្ម៉ង់នេះមានទំនិញតែមួយមុខ។ បើអស់ សូមបញ្ចប់ការកម្ម៉ង់ខាងក្រោម។',
   },
   ending: {
@@ -94,10 +96,7 @@ export const merchant: Translation<typeof english> = {
     reasonRequired: 'សូមជ្រើសមូលហេតុមួយ។',
     note: 'សារទៅអតិថិជន',
   },
-  form: {
-    uploading: 'សូមរង់ចាំរូបថតបញ្ចូលរួចសិន។',
-    invalid: 'សូមពិនិត្យកន្លែងដែលមានពណ៌ក្រហម។',
-  },
+  photoUploading: 'សូមរង់ចាំរូបថតបញ្ចូលរួចសិន។',
   amount: {
     preview: 'អតិថិជនឃើញ {{usd}} · {{khr}}',
     currencies: { USD: 'ដុល្លារ', KHR: 'រៀល' },
@@ -108,10 +107,11 @@ export const merchant: Translation<typeof english> = {
     category: 'តើអ្នកលក់អ្វី?',
     photo: 'រូបថតហាង',
     phone: 'លេខទូរសព្ទហាង',
-    phoneHint: 'មានតែអតិថិជន និងអ្នកបើកបរនៃការកម្ម៉ង់ដែលកំពុងដំណើរការទេ ដែលអាចហៅបាន។',
+    phoneHint: 'អតិថិជន និងអ្នកបើកបរ ហៅមកលេខនេះអំពីការកម្ម៉ង់។',
     deliveryHeading: 'ការដឹកជញ្ជូន',
     location: 'ទីតាំងហាង',
     pickLocation: 'ដៅទីតាំងលើផែនទី',
+    locationRequired: 'សូមជ្រើសទីតាំងហាងរបស់អ្នក។',
     locationHint: 'អ្នកបើកបរមកយកឥវ៉ាន់នៅទីនេះ',
     radius: 'ដឹកឆ្ងាយបំផុត',
     minOrder: 'ការកម្ម៉ង់អប្បបរមា',

@@ -6,22 +6,39 @@ import { AppText, Avatar, Button, Column, ListRow, Notice } from '../../../compo
 import type { ProjectedOrder } from '../../../services/actionQueue';
 import { requestConfirmation } from '../../../services/confirmation';
 import { useIsOnline } from '../../../services/connectivity';
-import { useOperationMutation } from '../../../services/operations';
+import { useBackendMutation } from '../../../services/operations';
+import { showToast } from '../../../services/toast';
 import { CallButton } from '../../orders/CallButton';
+import { formatItem, joinTextParts } from '../../orders/orderText';
 
 function SoldOutLines({ order }: { order: ProjectedOrder }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const removal = useOperationMutation('removeOrderItem');
+  const markUnavailable = useBackendMutation(
+    (backend, productId: string) =>
+      backend.updateDocument('products', productId, { available: false }),
+    { invalidates: ['products', 'searchStoreProducts'] },
+  );
+  const removal = useBackendMutation(
+    (backend, { lineId }: OrderItem) =>
+      backend.callOperation('removeOrderItem', { orderId: order.id, lineId }),
+    {
+      onSuccess: (_output, { name, productId }) =>
+        showToast(t('merchant.soldOut.removed', { name }), {
+          label: t('merchant.soldOut.markProduct'),
+          onPress: () => markUnavailable.mutate(productId),
+        }),
+    },
+  );
 
-  async function removeLine({ lineId, name }: OrderItem) {
+  async function removeLine(item: OrderItem) {
     const isConfirmed = await requestConfirmation({
-      title: t('merchant.soldOut.confirmTitle', { name }),
+      title: t('merchant.soldOut.confirmTitle', { name: item.name }),
       message: t('merchant.soldOut.confirmMessage'),
       confirmLabel: t('common.remove'),
       isDestructive: true,
     });
-    if (isConfirmed) removal.mutate({ orderId: order.id, lineId });
+    if (isConfirmed) removal.mutate(item);
   }
 
   if (order.items.length === 1) {
@@ -38,10 +55,8 @@ function SoldOutLines({ order }: { order: ProjectedOrder }) {
       {order.items.map((item) => (
         <ListRow
           key={item.lineId}
-          title={`${item.qty} × ${item.name}`}
-          subtitle={[formatUsd(calculateSubtotalCents([item])), item.note]
-            .filter(Boolean)
-            .join(' · ')}
+          title={formatItem(item)}
+          subtitle={joinTextParts([formatUsd(calculateSubtotalCents([item])), item.note])}
           trailing={
             <Button
               isCompact

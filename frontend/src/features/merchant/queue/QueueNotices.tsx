@@ -6,7 +6,8 @@ import { dismissCancellation, useOrderQueue } from './useOrderQueue';
 import { Column, Notice } from '../../../components';
 import { useServerTime } from '../../../services/serverClock';
 import { spacing } from '../../../theme';
-import { formatMinuteOfDay } from '../store/minuteOfDay';
+import { joinTextParts } from '../../orders/orderText';
+import { formatMinuteOfDay } from '../../stores/openingHours';
 
 export function QueueNotices({ store }: { store: Store }) {
   const { t } = useTranslation();
@@ -24,7 +25,7 @@ export function QueueNotices({ store }: { store: Store }) {
           <Notice
             icon="moon"
             message={t('merchant.queue.outsideHours', {
-              time: formatMinuteOfDay(store.openingHours.opensAt),
+              time: formatMinuteOfDay(store.openingHours.opensAt, now),
             })}
           />
         </Column>
@@ -47,11 +48,11 @@ export function QueueNotices({ store }: { store: Store }) {
         <Column key={id} style={styles.notice}>
           <Notice
             icon="cloud-upload-outline"
-            message={[
+            message={joinTextParts([
               displayNumber,
               t(`common.orderStatuses.${status}`),
               t('common.pendingAction'),
-            ].join(' · ')}
+            ])}
           />
         </Column>
       ))}

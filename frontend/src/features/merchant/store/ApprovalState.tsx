@@ -1,11 +1,10 @@
 import { formatPhoneNumber, type Store } from '@super-delivery/domain';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 
 import { CardGroup, EmptyState, ListRow, Notice } from '../../../components';
+import { callPhone } from '../../../services/dialer';
 import { useSettings } from '../../../services/settings';
-import { showToast } from '../../../services/toast';
 
 const APPROVAL_ART = {
   pending: { illustration: 'hourglass', tint: 'express' },
@@ -19,10 +18,6 @@ export function ApprovalState({ store }: { store: Store }) {
   const { supportPhone } = useSettings();
   const { approvalStatus: status, approvalReason: reason } = store;
   if (status === 'approved') return null;
-
-  function callSupport(phone: string) {
-    Linking.openURL(`tel:${phone}`).catch(() => showToast(formatPhoneNumber(phone)));
-  }
 
   return (
     <>
@@ -52,7 +47,7 @@ export function ApprovalState({ store }: { store: Store }) {
             icon="call-outline"
             title={t('merchant.approval.callSupport')}
             subtitle={formatPhoneNumber(supportPhone)}
-            onPress={() => callSupport(supportPhone)}
+            onPress={() => callPhone(supportPhone)}
           />
         )}
       </CardGroup>

@@ -85,5 +85,5 @@ const styles = StyleSheet.create({
   map: { height: 140, pointerEvents: 'none' },
   address: { paddingHorizontal: spacing.lg },
   radiusOptions: { columnGap: spacing.xs },
-  radiusOption: { minWidth: '23.5%' },
+  radiusOption: { minWidth: '22%', flexGrow: 1 },
 });

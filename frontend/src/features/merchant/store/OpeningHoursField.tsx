@@ -1,8 +1,7 @@
 import type { OpeningHours } from '@super-delivery/domain';
 import { useTranslation } from 'react-i18next';
 
-import { MINUTES_PER_HOUR } from './minuteOfDay';
-import { TimeRow } from './TimeRow';
+import { MINUTES_PER_HOUR, TimeRow } from './TimeRow';
 import { CardGroup, ListRow, Toggle } from '../../../components';
 
 const DEFAULT_HOURS: OpeningHours = {

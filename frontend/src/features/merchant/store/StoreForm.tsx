@@ -49,11 +49,12 @@ export function StoreForm({ store, phone }: { store: Store | null; phone: string
       footer={
         <SubmitButton
           label={t(needsReview ? 'merchant.store.submit' : 'common.save')}
-          disabledReason={isUploading ? t('merchant.form.uploading') : null}
+          disabledReason={isUploading ? t('merchant.photoUploading') : null}
           isLoading={save.isPending}
           onPress={handleSubmit(
             (input) => save.mutate(input),
-            () => showToast(t('merchant.form.invalid')),
+            // An invalid text field takes focus; the location can be out of view.
+            (errors) => errors.location && showToast(t('merchant.store.locationRequired')),
           )}
           testID="save-store"
         />
@@ -108,7 +109,7 @@ export function StoreForm({ store, phone }: { store: Store | null; phone: string
           <LocationField
             value={field.value}
             onChange={field.onChange}
-            error={fieldState.error?.message}
+            error={fieldState.error && t('merchant.store.locationRequired')}
           />
         )}
       />

@@ -3,12 +3,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { formatMinuteOfDay, MINUTES_PER_HOUR, padTimePart, splitMinuteOfDay } from './minuteOfDay';
 import { Button, Chip, ListRow, Row, Sheet, type IconName } from '../../../components';
 import { FieldGroup } from '../FieldGroup';
 
+export const MINUTES_PER_HOUR = 60;
 const HOUR_OPTIONS = range(24);
 const MINUTE_OPTIONS = range(0, MINUTES_PER_HOUR, 15);
+
+function padTimePart(value: number): string {
+  return String(value).padStart(2, '0');
+}
 
 interface TimePartGridProps {
   label: string;
@@ -49,8 +53,9 @@ interface TimeRowProps {
 export function TimeRow({ label, icon, value, onChange, testID }: TimeRowProps) {
   const { t } = useTranslation();
   const [isPicking, setIsPicking] = useState(false);
-  const { hour, minute } = splitMinuteOfDay(value);
-  const title = `${label} ${formatMinuteOfDay(value)}`;
+  const hour = Math.floor(value / MINUTES_PER_HOUR);
+  const minute = value % MINUTES_PER_HOUR;
+  const title = `${label} ${padTimePart(hour)}:${padTimePart(minute)}`;
   return (
     <>
       <ListRow icon={icon} title={title} onPress={() => setIsPicking(true)} testID={testID} />
