@@ -13,7 +13,7 @@ import { StoreSummary } from './StoreSummary';
 import { StoreTopBar, TOP_BAR_HEIGHT } from './StoreTopBar';
 import { useCatalogue } from './useCatalogue';
 import { useCatalogueScroll } from './useCatalogueScroll';
-import { EmptyState, Photo, QueryList, useTopInset } from '../../components';
+import { Button, EmptyState, Photo, QueryList, useTopInset } from '../../components';
 import { goBack } from '../../services/navigation';
 import { colors, radius, spacing } from '../../theme';
 import { CartBar } from '../cart/CartBar';
@@ -27,7 +27,10 @@ function StoreCatalogue({ store }: { store: Store }) {
   const { productId } = useLocalSearchParams<{ productId?: string }>();
   const topInset = useTopInset();
   const [sectionId, setSectionId] = useState<string | null>(null);
-  const { sections, selectedSection, isPaged, query } = useCatalogue(store, sectionId);
+  const { sections, selectedSection, isPaged, isSectionComplete, query } = useCatalogue(
+    store,
+    sectionId,
+  );
   const { openProduct, sheetProps } = useProductSheet(store.id, productId);
   const { listRef, phase, handleScroll, handleChipsLayout, scrollToSection, scrollToFirstRow } =
     useCatalogueScroll({
@@ -46,6 +49,20 @@ function StoreCatalogue({ store }: { store: Store }) {
   const chips = sections.length > 1 && (
     <SectionChips sections={sections} selectedId={selectedSection?.id} onSelect={selectSection} />
   );
+  // A paged catalogue lists one section, so its end leads to the next.
+  const nextSection = sections[sections.findIndex(({ id }) => id === selectedSection?.id) + 1];
+  const nextSectionProps = isSectionComplete &&
+    nextSection && {
+      ListFooterComponent: (
+        <Button
+          variant="outline"
+          label={t('stores.nextSection', { name: nextSection.name })}
+          style={styles.nextSection}
+          onPress={() => selectSection(nextSection.id)}
+          testID="next-section"
+        />
+      ),
+    };
   const header = (
     <View style={styles.header}>
       <Photo
@@ -77,6 +94,7 @@ function StoreCatalogue({ store }: { store: Store }) {
           <CatalogueRowView row={item} seller={store} onOpen={openProduct} />
         )}
         ListHeaderComponent={header}
+        {...nextSectionProps}
         onScroll={handleScroll}
         scrollEventThrottle={32}
         contentContainerStyle={styles.content}
@@ -108,5 +126,6 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
   content: { paddingTop: 0 },
   header: { marginHorizontal: -spacing.screen },
+  nextSection: { marginTop: spacing.lg },
   scrim: { position: 'absolute', top: 0, left: 0, right: 0 },
 });

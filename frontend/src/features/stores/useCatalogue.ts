@@ -56,5 +56,6 @@ export function useCatalogue({ id: storeId, category }: Store, sectionId: string
     refetch: () => [sectionsQuery.refetch(), productsQuery.refetch()],
   };
   const query = { ...(isPaged && selectedSection ? pagesQuery : wholeQuery), data: rows };
-  return { sections, selectedSection, isPaged, query };
+  const isSectionComplete = isPaged && rows !== undefined && !pagesQuery.hasNextPage;
+  return { sections, selectedSection, isPaged, isSectionComplete, query };
 }

@@ -44,6 +44,7 @@ export const stores = {
   noProductsTitle: 'Nothing here yet',
   noProductsMessage: 'This store is still adding its products.',
   emptySectionMessage: 'Choose another section above.',
+  nextSection: 'Next: {{name}}',
   seeOtherStores: 'See other stores',
   hiddenTitle: 'This store is not available',
   hiddenMessage: 'It is not on Super Delivery right now. There are others near you.',

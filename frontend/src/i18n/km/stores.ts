@@ -46,6 +46,7 @@ export const stores: Translation<typeof english> = {
   noProductsTitle: 'មិនទាន់មានទំនិញ',
   noProductsMessage: 'ហាងនេះកំពុងរៀបចំទំនិញ។',
   emptySectionMessage: 'សូមជ្រើសផ្នែកផ្សេងនៅខាងលើ។',
+  nextSection: 'បន្ទាប់៖ {{name}}',
   seeOtherStores: 'មើលហាងផ្សេង',
   hiddenTitle: 'ហាងនេះមិនដំណើរការទេ',
   hiddenMessage: 'ហាងនេះមិនមាននៅលើ Super Delivery ពេលនេះទេ។ នៅមានហាងផ្សេងទៀតជិតអ្នក។',
