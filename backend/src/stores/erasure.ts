@@ -19,11 +19,12 @@ export async function hideStore(context: BackendContext, storeId: string): Promi
   });
 }
 
-// A batch of shards could exceed the 10 MiB commit limit, which counts deleted index entries.
 async function deleteMatchingDocuments(query: Query): Promise<void> {
   for (;;) {
     const page = await query.select().limit(DELETE_PAGE_SIZE).get();
-    await Promise.all(page.docs.map((document) => document.ref.delete()));
+    const batch = query.firestore.batch();
+    for (const document of page.docs) batch.delete(document.ref);
+    await batch.commit();
     if (page.size < DELETE_PAGE_SIZE) return;
   }
 }

@@ -3,12 +3,13 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import { getCollection } from '../core/collections';
 import type { BackendContext } from '../core/context';
-import { queryStoreShards } from './indexing/productIndex';
+import { writeDigests } from './indexing/nameDigests';
+import { getShardId, readNameShards } from './indexing/productIndex';
 import { addToDirectory, removeFromDirectory } from './indexing/storeDirectory';
 
 /**
- * Returns a function that writes `nextStore` and its directory entry: call it after the
- * transaction's last read. `previousStore` must have been read in `transaction`.
+ * Returns a function that writes `nextStore` and keeps it in the shared indexes only while it is
+ * approved: call it after the transaction's last read, which must include `previousStore`.
  */
 export async function prepareStoreWrite(
   context: BackendContext,
@@ -16,10 +17,18 @@ export async function prepareStoreWrite(
   previousStore: Store | undefined,
   nextStore: Store,
 ): Promise<() => void> {
-  const shards = await transaction.get(queryStoreShards(context, nextStore.id).count());
+  const shards = await readNameShards(context, transaction, nextStore.id);
+  const wasListed = previousStore?.approvalStatus === 'approved';
+  const isListed = nextStore.approvalStatus === 'approved';
   return () => {
     transaction.set(getCollection(context, 'stores').doc(nextStore.id), nextStore, { merge: true });
-    if (previousStore) removeFromDirectory(context, transaction, previousStore);
-    addToDirectory(context, transaction, nextStore, shards.data().count);
+    if (wasListed) removeFromDirectory(context, transaction, previousStore);
+    if (isListed) addToDirectory(context, transaction, nextStore, shards.length);
+    if (isListed === wasListed) return;
+    const changes = shards.map((shard, shardIndex) => ({
+      shardId: getShardId(nextStore.id, shardIndex),
+      shard: isListed ? shard : null,
+    }));
+    writeDigests(context, transaction, changes);
   };
 }

@@ -1,15 +1,13 @@
 import { normalizeSearchText, OperationError } from '@super-delivery/domain';
 import { range } from 'es-toolkit';
-import { FieldPath } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
 import type { BackendContext } from '../../core/context';
 import { decodeCursor, encodeCursor } from '../../search/cursor';
-import { getShardId, parseShard, queryShardsWithToken } from '../indexing/productIndex';
+import { getShardId, readShardsById } from '../indexing/productIndex';
 import { createSortKey } from './scanPage';
 
-/** The most values that an `in` filter takes. */
-export const SHARD_BATCH_SIZE = 30;
+export const SHARD_BATCH_SIZE = 10;
 
 const positionSchema = z.strictObject({ startKey: z.string() });
 
@@ -53,25 +51,18 @@ export function listShardCandidates(
 }
 
 /**
- * Reads the shards of `batch` that hold `token`, and returns their products whose name contains
- * `normalizedQuery`. Within a shard, the earliest occurrence and then the shortest name sort first.
+ * Returns the products of `batch` whose name contains `normalizedQuery`. Within a shard, the
+ * earliest occurrence and then the shortest name sort first.
  */
 export async function readProductMatches(
   context: BackendContext,
   batch: ShardCandidate[],
   normalizedQuery: string,
-  token: string,
 ): Promise<{ matches: NameMatch[]; readCount: number }> {
-  if (batch.length === 0) return { matches: [], readCount: 0 };
   const shardIds = batch.map(({ shardId }) => shardId);
-  const { docs } = await queryShardsWithToken(context, token)
-    .where(FieldPath.documentId(), 'in', shardIds)
-    .select('namesJson')
-    .get();
-  const shardsById = new Map(docs.map((document) => [document.id, parseShard(document)]));
-
-  const matches = batch.flatMap(({ key, storeId, shardId }) =>
-    (shardsById.get(shardId) ?? [])
+  const shards = await readShardsById(context, shardIds);
+  const matches = batch.flatMap(({ key, storeId }, index) =>
+    (shards[index] ?? [])
       .filter(({ searchText }) => searchText.includes(normalizedQuery))
       .map(({ productId, searchText }) => ({
         key: key + createSortKey(searchText.indexOf(normalizedQuery), searchText.length, productId),
@@ -79,5 +70,5 @@ export async function readProductMatches(
         productId,
       })),
   );
-  return { matches, readCount: Math.max(docs.length, 1) };
+  return { matches, readCount: batch.length };
 }

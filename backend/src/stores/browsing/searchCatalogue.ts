@@ -2,6 +2,7 @@ import { compact, keyBy, partition } from 'es-toolkit';
 
 import type { BackendContext } from '../../core/context';
 import { defineOperation } from '../../core/operation';
+import { findMatchingShardIds } from '../indexing/nameDigests';
 import { findDeliveringStores, type NearbyStore } from '../indexing/storeDirectory';
 import {
   decodeStartKey,
@@ -13,7 +14,6 @@ import {
   type NameMatch,
   type ShardCandidate,
 } from './nameSearch';
-import { planProductSearch } from './planProductSearch';
 import { createSortKey, PAGE_SIZE, scanPage } from './scanPage';
 import { readDocuments } from './storeReads';
 
@@ -32,13 +32,18 @@ function listStoreNameMatches(stores: NearbyStore[], normalizedQuery: string): N
     }));
 }
 
-function listShards(stores: NearbyStore[], shardIds: string[] | null): ShardCandidate[] {
-  return stores
-    .flatMap(({ id, productShardCount, straightLineMeters }) => {
-      const keyPrefix = createSortKey(PRODUCT_NAME_RANK, straightLineMeters, id);
-      return listShardCandidates(id, productShardCount, keyPrefix);
-    })
-    .filter(({ shardId }) => !shardIds || shardIds.includes(shardId));
+async function findMatchingShards(
+  context: BackendContext,
+  stores: NearbyStore[],
+  normalizedQuery: string,
+): Promise<{ shards: ShardCandidate[]; readCount: number }> {
+  const shards = stores.flatMap(({ id, productShardCount, straightLineMeters }) => {
+    const keyPrefix = createSortKey(PRODUCT_NAME_RANK, straightLineMeters, id);
+    return listShardCandidates(id, productShardCount, keyPrefix);
+  });
+  const allIds = shards.map(({ shardId }) => shardId);
+  const { shardIds, readCount } = await findMatchingShardIds(context, allIds, normalizedQuery);
+  return { shards: shards.filter(({ shardId }) => shardIds.has(shardId)), readCount };
 }
 
 /** Drops a match whose store was unlisted, or whose product was deleted, during the search. */
@@ -64,22 +69,20 @@ export const searchCatalogue = defineOperation(
   async (context, input) => {
     const normalizedQuery = normalizeQuery(input.query);
     const startKey = decodeStartKey(input.cursor);
-    const [directory, plan] = await Promise.all([
-      findDeliveringStores(context, input.near, input.category),
-      planProductSearch(context, normalizedQuery),
-    ]);
+    const directory = await findDeliveringStores(context, input.near, input.category);
+    const digestMatches = await findMatchingShards(context, directory.stores, normalizedQuery);
 
     const { matches, nextKey } = await scanPage<NameMatch | ShardCandidate, NameMatch>({
       candidates: [
         ...listStoreNameMatches(directory.stores, normalizedQuery),
-        ...listShards(directory.stores, plan.shardIds),
+        ...digestMatches.shards,
       ],
       startKey,
       batchSize: SHARD_BATCH_SIZE,
-      readBudget: READ_BUDGET - directory.readCount - plan.readCount,
+      readBudget: READ_BUDGET - directory.readCount - digestMatches.readCount,
       async readBatch(batch) {
         const [shards, storeMatches] = partition(batch, (candidate) => 'shardId' in candidate);
-        const products = await readProductMatches(context, shards, normalizedQuery, plan.token);
+        const products = await readProductMatches(context, shards, normalizedQuery);
         return { matches: [...storeMatches, ...products.matches], readCount: products.readCount };
       },
     });

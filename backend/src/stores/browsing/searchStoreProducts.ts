@@ -1,7 +1,6 @@
 import { compact } from 'es-toolkit';
 
 import { defineOperation } from '../../core/operation';
-import { selectQueryToken } from '../../search/ngrams';
 import { queryStoreShards } from '../indexing/productIndex';
 import {
   decodeStartKey,
@@ -22,7 +21,6 @@ export const searchStoreProducts = defineOperation(
   'user',
   async (context, { storeId, query, cursor }, user) => {
     const normalizedQuery = normalizeQuery(query);
-    const token = selectQueryToken(normalizedQuery);
     const startKey = decodeStartKey(cursor);
     await requireCatalogueAccess(context, storeId, user);
     const shards = await queryStoreShards(context, storeId).count().get();
@@ -32,7 +30,7 @@ export const searchStoreProducts = defineOperation(
       startKey,
       batchSize: SHARD_BATCH_SIZE,
       readBudget: READ_BUDGET,
-      readBatch: (batch) => readProductMatches(context, batch, normalizedQuery, token),
+      readBatch: (batch) => readProductMatches(context, batch, normalizedQuery),
     });
     const productIds = compact(matches.map(({ productId }) => productId));
     return {

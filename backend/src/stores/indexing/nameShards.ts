@@ -1,7 +1,7 @@
 import { normalizeSearchText, type Product } from '@super-delivery/domain';
 import { sumBy } from 'es-toolkit';
 
-/** Yields at most 15,000 tokens, within Firestore's 40,000 index entries per document. */
+/** About 120 names. Small shards spread a large catalogue evenly over the digest documents. */
 export const MAX_SHARD_TEXT_LENGTH = 3000;
 
 export interface ProductName {

@@ -1,22 +1,25 @@
 import type { Store } from '@super-delivery/domain';
-import { isEqual, sortBy, uniq } from 'es-toolkit';
-import type { QueryDocumentSnapshot, Transaction } from 'firebase-admin/firestore';
+import { isEqual, sortBy } from 'es-toolkit';
+import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 
 import type { BackendContext } from '../../core/context';
-import { createIndexTokens } from '../../search/ngrams';
+import { writeDigests } from './nameDigests';
 import { applyNameChange, type NameChange, type NameShard } from './nameShards';
 import { addToDirectory } from './storeDirectory';
 
-/** `productNameShards/{storeId}_{shardIndex}`: product names of one store, with their n-grams. */
+/** `productNameShards/{storeId}_{shardIndex}`: product IDs and normalized names of one store. */
 interface ShardDocument {
   storeId: string;
   shardIndex: number;
-  namesJson: string;
-  tokens: string[];
+  names: NameShard;
 }
 
 function getShardCollection({ firestore }: BackendContext) {
   return firestore.collection('productNameShards');
+}
+
+function getNames(snapshot: DocumentSnapshot): NameShard {
+  return (snapshot.data() as ShardDocument | undefined)?.names ?? [];
 }
 
 export function getShardId(storeId: string, shardIndex: number): string {
@@ -27,12 +30,14 @@ export function queryStoreShards(context: BackendContext, storeId: string) {
   return getShardCollection(context).where('storeId', '==', storeId);
 }
 
-export function queryShardsWithToken(context: BackendContext, token: string) {
-  return getShardCollection(context).where('tokens', 'array-contains', token);
-}
-
-export function parseShard(snapshot: QueryDocumentSnapshot): NameShard {
-  return JSON.parse(snapshot.get('namesJson') as string) as NameShard;
+/** Returns the shards in the order of `shardIds`. A missing shard is empty. */
+export async function readShardsById(
+  context: BackendContext,
+  shardIds: string[],
+): Promise<NameShard[]> {
+  if (shardIds.length === 0) return [];
+  const references = shardIds.map((shardId) => getShardCollection(context).doc(shardId));
+  return (await context.firestore.getAll(...references)).map(getNames);
 }
 
 /** Returns every shard of a store, by shard index. MAX_PRODUCT_COUNT bounds the query. */
@@ -41,9 +46,8 @@ export async function readNameShards(
   transaction: Transaction,
   storeId: string,
 ): Promise<NameShard[]> {
-  const query = queryStoreShards(context, storeId).select('shardIndex', 'namesJson');
-  const { docs } = await transaction.get(query);
-  return sortBy(docs, [(document) => document.get('shardIndex') as number]).map(parseShard);
+  const { docs } = await transaction.get(queryStoreShards(context, storeId));
+  return sortBy(docs, [(document) => document.get('shardIndex') as number]).map(getNames);
 }
 
 /** Writes the shards that `change` modifies. `shards` must have been read in `transaction`. */
@@ -55,16 +59,16 @@ export function writeNameChange(
   change: NameChange,
 ): void {
   const nextShards = applyNameChange(shards, change);
-  for (const [shardIndex, shard] of nextShards.entries()) {
-    if (isEqual(shard, shards[shardIndex])) continue;
-    const document: ShardDocument = {
-      storeId: store.id,
-      shardIndex,
-      namesJson: JSON.stringify(shard),
-      tokens: uniq(shard.flatMap(({ searchText }) => createIndexTokens(searchText))),
-    };
-    transaction.set(getShardCollection(context).doc(getShardId(store.id, shardIndex)), document);
+  const changes = nextShards
+    .map((shard, shardIndex) => ({ shardId: getShardId(store.id, shardIndex), shardIndex, shard }))
+    .filter(({ shard, shardIndex }) => !isEqual(shard, shards[shardIndex]));
+
+  for (const { shardId, shardIndex, shard } of changes) {
+    const document: ShardDocument = { storeId: store.id, shardIndex, names: shard };
+    transaction.set(getShardCollection(context).doc(shardId), document);
   }
+  if (store.approvalStatus !== 'approved') return;
+  writeDigests(context, transaction, changes);
   if (nextShards.length > shards.length) {
     addToDirectory(context, transaction, store, nextShards.length);
   }

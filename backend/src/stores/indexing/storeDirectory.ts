@@ -58,14 +58,13 @@ function writeEntry(
   );
 }
 
-/** Adds or replaces the entry of an approved store, and does nothing for any other store. */
+/** Adds or replaces the entry of `store`, which must be approved. */
 export function addToDirectory(
   context: BackendContext,
   transaction: Transaction,
   store: Store,
   productShardCount: number,
 ): void {
-  if (store.approvalStatus !== 'approved') return;
   const entry: DirectoryEntry = {
     ...pick(store, COPIED_FIELDS),
     searchText: normalizeSearchText(store.name),
@@ -79,7 +78,6 @@ export function removeFromDirectory(
   transaction: Transaction,
   store: Store,
 ): void {
-  if (store.approvalStatus !== 'approved') return;
   writeEntry(context, transaction, store, FieldValue.delete());
 }
 
