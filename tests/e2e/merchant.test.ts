@@ -1,3 +1,5 @@
+import { randomInt } from 'node:crypto';
+
 import { getCollection } from '@super-delivery/backend/src/core/collections';
 import { SIGN_IN_CODE_LENGTH } from '@super-delivery/domain';
 import type { Browser, Page } from 'playwright-core';
@@ -10,8 +12,8 @@ import { findByTestId, findByText, launchBrowser, navigateTo, openApp } from '..
 import { readSmsCode } from '../support/sms';
 
 const JOURNEY_TIMEOUT_MS = 420_000;
-const MERCHANT_PHONE = '+85512777001';
-const STORE_NAME = 'Malis Num Banh Chok';
+const MERCHANT_PHONE = `+85596${randomInt(2_000_000, 9_999_999)}`;
+const STORE_NAME = 'Malis Kitchen';
 const PRODUCT_NAME = 'Num banh chok';
 
 const backend = createLocalBackend();

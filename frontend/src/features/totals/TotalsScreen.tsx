@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@super-delivery/domain';
+import { MINUTE_MS, ORDER_HISTORY_PAGE_SIZE } from '@super-delivery/domain';
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,8 +23,6 @@ import { useServerTime } from '../../services/serverClock';
 import { useCurrentUser } from '../../services/session';
 import { radius, spacing } from '../../theme';
 import { OrderRow } from '../orders/OrderRow';
-
-const HISTORY_PAGE_SIZE = 20;
 
 const ROLE_OPTIONS = {
   merchant: { titleKey: 'common.tabs.sales', partyField: 'storeId', homePath: '/merchant/orders' },
@@ -74,11 +72,24 @@ function TotalsScreen({ role }: { role: TotalsRole }) {
       ['isActive', '==', false],
     ],
     orderBy: ['createdAt', 'desc'],
-    limit: HISTORY_PAGE_SIZE,
+    limit: ORDER_HISTORY_PAGE_SIZE,
   });
   // The tab stays mounted while orders end on another tab.
   const { refetch } = history;
   useFocusEffect(useCallback(() => void refetch(), [refetch]));
+
+  // Until either query has data, the list's placeholder stands for both.
+  const hasData = totals.data !== undefined || history.data !== undefined;
+  const header = (
+    <Column gap="md" style={styles.summary}>
+      <QueryView query={totals} skeleton={<WeekSkeleton />}>
+        {(data) => <WeekSummary totals={data} role={role} />}
+      </QueryView>
+      <Column style={styles.historyTitle}>
+        <SectionHeader title={t(`merchant.totals.${role}.history`)} />
+      </Column>
+    </Column>
+  );
 
   return (
     <Screen header={<ScreenHeader isTabRoot title={t(titleKey)} />} testID="totals">
@@ -86,16 +97,8 @@ function TotalsScreen({ role }: { role: TotalsRole }) {
         query={history}
         keyExtractor={(order) => order.id}
         renderItem={({ item }) => <OrderRow order={item} viewer={role} />}
-        ListHeaderComponent={
-          <Column gap="md" style={styles.summary}>
-            <QueryView query={totals} skeleton={<WeekSkeleton />}>
-              {(data) => <WeekSummary totals={data} role={role} />}
-            </QueryView>
-            <Column style={styles.historyTitle}>
-              <SectionHeader title={t(`merchant.totals.${role}.history`)} />
-            </Column>
-          </Column>
-        }
+        ListHeaderComponent={hasData ? header : null}
+        skeleton={hasData ? undefined : <WeekSkeleton />}
         emptyState={
           <EmptyState
             illustration="receipt"
