@@ -8,13 +8,14 @@ import {
   type User,
 } from '@super-delivery/domain';
 
+import { hasExpiredOffer } from './dispatchState';
 import { getDriverPosition, isDriverIdle } from './driverSearch';
 import { closeOffer } from './offers';
 import { getCollection } from '../core/collections';
 import { defineOperation } from '../core/operation';
 import { changeOrder } from '../orders/changeOrder';
 import { notifyEvent } from '../orders/notify';
-import type { OrderChange } from '../orders/orderTransaction';
+import type { OrderChange } from '../orders/orderChange';
 import { applyAction } from '../orders/statusChanges';
 
 function assignDriver(change: OrderChange, user: User, driver: DriverState): void {
@@ -42,8 +43,7 @@ export const acceptOffer = defineOperation(
   async (context, { orderId }, user) => {
     await changeOrder(context, orderId, async (change) => {
       if (change.order.driverId === user.id) return;
-      const { offer } = change.dispatch;
-      if (offer?.driverId !== user.id || change.now >= offer.expiresAt) {
+      if (change.dispatch.offer?.driverId !== user.id || hasExpiredOffer(change, change.now)) {
         throw new OperationError(
           'offer_unavailable',
           `orders/${orderId} has no unexpired offer to the caller`,

@@ -1,12 +1,19 @@
-import { calculateStraightLineMeters, DISPATCH_RADIUS_METERS } from '@super-delivery/domain';
+import {
+  calculateStraightLineMeters,
+  DISPATCH_RADIUS_METERS,
+  type Coordinates,
+} from '@super-delivery/domain';
 import { sortBy } from 'es-toolkit';
-import { GrpcStatus } from 'firebase-admin/firestore';
+import { GrpcStatus, type Timestamp } from 'firebase-admin/firestore';
 
 import {
   ANY_VEHICLE,
   getDispatchStates,
   needsOffer,
   parseDispatchState,
+  readOrderState,
+  scheduleDeadlines,
+  serializeDispatchState,
   type OrderState,
 } from './dispatchState';
 import {
@@ -16,14 +23,13 @@ import {
   isDriverIdle,
   type NearbyDriver,
 } from './driverSearch';
-import { createOffer } from './offers';
-import { getCollection, requireData } from '../core/collections';
+import { buildOffer } from './offers';
+import { getCollection } from '../core/collections';
 import type { BackendContext } from '../core/context';
-import { runOrderTransaction } from '../orders/orderTransaction';
 
 const MAX_WAITING_JOB_COUNT = 20;
 
-type OfferResult = 'offered' | 'driver_unavailable' | 'not_needed';
+type OfferResult = 'offered' | 'driver_unavailable' | 'order_changed';
 
 /** Yields drivers in the sequence in which they are asked. */
 async function* findCandidates(context: BackendContext, { order, dispatch }: OrderState) {
@@ -36,52 +42,63 @@ async function* findCandidates(context: BackendContext, { order, dispatch }: Ord
   yield* sortBy(expiredDrivers, [({ driverId }) => dispatch.expiredDriverIds.indexOf(driverId)]);
 }
 
-function isAlreadyExistsError(error: unknown): boolean {
-  return (error as { code?: unknown }).code === GrpcStatus.ALREADY_EXISTS;
-}
-
-/** The search runs outside any transaction, so this one checks the order and the driver again. */
+/**
+ * Writes the offer only if the dispatch state is still at `lastUpdateTime` and the driver has no
+ * other offer. These are preconditions and not transactional reads, because every driver who becomes
+ * idle competes for the same oldest job: with read locks they would all deadlock and retry.
+ */
 async function offerToDriver(
   context: BackendContext,
-  orderId: string,
+  state: OrderState,
+  lastUpdateTime: Timestamp,
   candidate: NearbyDriver,
 ): Promise<OfferResult> {
+  const { order } = state;
   const { driverId } = candidate;
-  // Not read in the transaction: two jobs that both lock one offer would deadlock until one aborts.
-  const currentOffer = await getCollection(context, 'offers').doc(driverId).get();
-  if (currentOffer.exists) return 'driver_unavailable';
+  const offer = buildOffer(state, candidate, context.clock.now());
+  const dispatch = { ...state.dispatch, offer: { driverId, expiresAt: offer.expiresAt } };
+  const offerReference = getCollection(context, 'offers').doc(driverId);
+  // Spares the transaction in the common case; `create` decides.
+  if ((await offerReference.get()).exists) return 'driver_unavailable';
+
   try {
-    const { result } = await runOrderTransaction<OfferResult>(context, orderId, async (change) => {
-      if (!needsOffer(change, change.now)) return 'not_needed';
-      const driverReference = getCollection(context, 'driverStates').doc(driverId);
-      const driver = (await change.transaction.get(driverReference)).data();
-      if (
-        !driver ||
-        !isDriverIdle(driver) ||
-        change.dispatch.excludedDriverIds.includes(driverId)
-      ) {
-        return 'driver_unavailable';
-      }
-      createOffer(change, candidate);
-      return 'offered';
+    const isOffered = await context.firestore.runTransaction(async (transaction) => {
+      const driver = (
+        await transaction.get(getCollection(context, 'driverStates').doc(driverId))
+      ).data();
+      if (!driver || !isDriverIdle(driver)) return false;
+      transaction.update(
+        getDispatchStates(context).doc(order.id),
+        serializeDispatchState({ order, dispatch }),
+        { lastUpdateTime },
+      );
+      transaction.create(offerReference, offer);
+      return true;
     });
-    return result;
+    if (!isOffered) return 'driver_unavailable';
   } catch (error) {
-    if (isAlreadyExistsError(error)) return 'driver_unavailable';
+    const { code } = error as { code?: GrpcStatus };
+    if (code === GrpcStatus.ALREADY_EXISTS) return 'driver_unavailable';
+    if (code === GrpcStatus.FAILED_PRECONDITION || code === GrpcStatus.NOT_FOUND)
+      return 'order_changed';
     throw error;
   }
+  await scheduleDeadlines(context, order.id, [offer.expiresAt]);
+  return 'offered';
 }
 
 /** One dispatch step, for any order type. Returns the driver who got the offer, or null. */
 export async function dispatchOrder(
   context: BackendContext,
-  state: OrderState,
+  orderId: string,
 ): Promise<string | null> {
-  if (!needsOffer(state, context.clock.now())) return null;
+  const { dispatchUpdateTime, ...state } = await readOrderState(context, orderId);
+  if (!dispatchUpdateTime || !needsOffer(state, context.clock.now())) return null;
   for await (const candidate of findCandidates(context, state)) {
-    const result = await offerToDriver(context, state.order.id, candidate);
+    const result = await offerToDriver(context, state, dispatchUpdateTime, candidate);
     if (result === 'offered') return candidate.driverId;
-    if (result === 'not_needed') break;
+    // Whoever changed the order continues its dispatch.
+    if (result === 'order_changed') break;
   }
   return null;
 }
@@ -103,10 +120,10 @@ export async function dispatchWaitingJobs(
   const { docs } = await filterByBoundingBox(waitingJobs, position, DISPATCH_RADIUS_METERS).get();
 
   for (const snapshot of docs) {
-    const dispatch = parseDispatchState(snapshot.data());
-    if (snapshot.id === skippedOrderId || dispatch.excludedDriverIds.includes(driverId)) continue;
-    const order = requireData(await getCollection(context, 'orders').doc(snapshot.id).get());
-    if (calculateStraightLineMeters(position, order.pickup) > DISPATCH_RADIUS_METERS) continue;
-    if ((await dispatchOrder(context, { order, dispatch })) === driverId) return;
+    const { excludedDriverIds } = parseDispatchState(snapshot.data());
+    const pickup = snapshot.data() as Coordinates;
+    if (snapshot.id === skippedOrderId || excludedDriverIds.includes(driverId)) continue;
+    if (calculateStraightLineMeters(position, pickup) > DISPATCH_RADIUS_METERS) continue;
+    if ((await dispatchOrder(context, snapshot.id)) === driverId) return;
   }
 }

@@ -7,8 +7,12 @@ import {
   MERCHANT_TIMEOUT_MS,
   type Order,
 } from '@super-delivery/domain';
+import { uniq } from 'es-toolkit';
+import type { DocumentSnapshot, Firestore, Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
+import { runAfterCommit } from '../core/afterCommit';
+import { getCollection, requireData } from '../core/collections';
 import type { BackendContext } from '../core/context';
 
 /**
@@ -45,6 +49,24 @@ export function parseDispatchState(fields?: unknown): DispatchState {
   return dispatchStateSchema.parse(fields ?? {});
 }
 
+/** Reads an order and its dispatch state at one instant, with locks if `reader` is a transaction. */
+export async function readOrderState(
+  context: BackendContext,
+  orderId: string,
+  reader: Firestore | Transaction = context.firestore,
+) {
+  const [orderSnapshot, dispatchSnapshot] = (await reader.getAll(
+    getCollection(context, 'orders').doc(orderId),
+    getDispatchStates(context).doc(orderId),
+  )) as [DocumentSnapshot<Order>, DocumentSnapshot];
+  return {
+    order: requireData(orderSnapshot),
+    dispatch: parseDispatchState(dispatchSnapshot.data()),
+    requestKeys: (orderSnapshot.get('requestKeys') as string[] | undefined) ?? [],
+    dispatchUpdateTime: dispatchSnapshot.updateTime,
+  };
+}
+
 function getCurrentStatusTime(order: Order): number {
   return getStatusTime(order, order.status) ?? order.createdAt;
 }
@@ -68,16 +90,36 @@ function getSearchStartTime({ order, dispatch }: OrderState): number | null {
   return prepEndTime === null ? null : prepEndTime - DISPATCH_LEAD_TIME_MS;
 }
 
+export function isTimedOut(state: OrderState, now: number): boolean {
+  return now >= (getTimeoutTime(state) ?? Infinity);
+}
+
+export function hasExpiredOffer({ dispatch }: OrderState, now: number): boolean {
+  return dispatch.offer !== null && now >= dispatch.offer.expiresAt;
+}
+
 export function needsOffer(state: OrderState, now: number): boolean {
   const searchStartTime = getSearchStartTime(state);
-  const isTimedOut = now >= (getTimeoutTime(state) ?? Infinity);
-  return searchStartTime !== null && searchStartTime <= now && !isTimedOut;
+  return searchStartTime !== null && searchStartTime <= now && !isTimedOut(state, now);
 }
 
 /** Returns every time at which `processOrderDeadline` has work to do. */
 export function listDeadlines(state: OrderState): number[] {
   const times = [getTimeoutTime(state), getSearchStartTime(state), state.dispatch.offer?.expiresAt];
   return times.filter((time) => typeof time === 'number');
+}
+
+/** Schedules a task for each deadline in the future. A past one is the caller's to handle. */
+export function scheduleDeadlines(
+  context: BackendContext,
+  orderId: string,
+  deadlines: number[],
+): Promise<void> {
+  const task = { name: 'processOrderDeadline', documentId: orderId } as const;
+  const futureDeadlines = uniq(deadlines).filter((time) => time > context.clock.now());
+  return runAfterCommit('schedule', orderId, () =>
+    Promise.all(futureDeadlines.map((time) => context.taskScheduler.schedule(task, time))),
+  );
 }
 
 /**
@@ -93,5 +135,7 @@ export function serializeDispatchState(state: OrderState) {
     vehicle: state.order.vehicle ?? ANY_VEHICLE,
     lat: state.order.pickup.lat,
     lng: state.order.pickup.lng,
+    // A new total then changes this document, which invalidates an offer that is being made.
+    total: state.order.total,
   };
 }

@@ -7,10 +7,10 @@ import {
 } from '@super-delivery/domain';
 import { union, without } from 'es-toolkit';
 
-import { getTimeoutTime } from './dispatchState';
+import { getTimeoutTime, type OrderState } from './dispatchState';
 import type { NearbyDriver } from './driverSearch';
 import { getCollection } from '../core/collections';
-import type { OrderChange } from '../orders/orderTransaction';
+import type { OrderChange } from '../orders/orderChange';
 
 function getOfferCash(order: Order): Pick<Offer, 'cashToPay' | 'cashToCollect'> {
   const { payCents, collectCents } = calculateDriverCash(order);
@@ -21,12 +21,9 @@ function getOfferReference({ context }: OrderChange, driverId: string) {
   return getCollection(context, 'offers').doc(driverId);
 }
 
-/** The commit fails with ALREADY_EXISTS if the driver holds another offer. */
-export function createOffer(change: OrderChange, driver: NearbyDriver): void {
-  const { order, dispatch, transaction, now } = change;
-  const expiresAt = Math.min(now + OFFER_TIMEOUT_MS, getTimeoutTime(change) ?? Infinity);
-  dispatch.offer = { driverId: driver.driverId, expiresAt };
-  transaction.create(getOfferReference(change, driver.driverId), {
+export function buildOffer(state: OrderState, driver: NearbyDriver, now: number): Offer {
+  const { order } = state;
+  return {
     id: driver.driverId,
     orderId: order.id,
     orderType: order.type,
@@ -39,8 +36,8 @@ export function createOffer(change: OrderChange, driver: NearbyDriver): void {
     fee: order.fee,
     ...getOfferCash(order),
     khrRate: order.khrRate,
-    expiresAt,
-  });
+    expiresAt: Math.min(now + OFFER_TIMEOUT_MS, getTimeoutTime(state) ?? Infinity),
+  };
 }
 
 export function updateOfferCash(change: OrderChange): void {

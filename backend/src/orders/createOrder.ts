@@ -14,7 +14,6 @@ import { Timestamp, type Transaction } from 'firebase-admin/firestore';
 import { buildOrder, type OrderDraft } from './buildOrder';
 import { generateDeliveryCode } from './deliveryCodes';
 import { notifyEvent, notifyStatus } from './notify';
-import { scheduleDeadlines } from './orderTransaction';
 import { runAfterCommit } from '../core/afterCommit';
 import { getCollection, readSettings } from '../core/collections';
 import type { BackendContext } from '../core/context';
@@ -24,7 +23,9 @@ import { dispatchOrder } from '../dispatch/dispatchOrder';
 import {
   getDispatchStates,
   listDeadlines,
+  needsOffer,
   parseDispatchState,
+  scheduleDeadlines,
   serializeDispatchState,
 } from '../dispatch/dispatchState';
 
@@ -138,7 +139,8 @@ export async function createOrder(
   if (state) {
     await Promise.all([
       scheduleDeadlines(context, orderId, listDeadlines(state)),
-      runAfterCommit('dispatch', orderId, () => dispatchOrder(context, state)),
+      needsOffer(state, context.clock.now()) &&
+        runAfterCommit('dispatch', orderId, () => dispatchOrder(context, orderId)),
     ]);
   }
   return { orderId };

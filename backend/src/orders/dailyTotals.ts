@@ -7,7 +7,7 @@ import {
 import { mapValues } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
 
-import type { OrderChange } from './orderTransaction';
+import type { OrderChange } from './orderChange';
 
 type Scope = Pick<OrderChange, 'context' | 'transaction' | 'order' | 'now'>;
 type Amounts = Pick<DailyTotal, 'earnedCents' | 'cashPaidCents' | 'cashCollectedCents'>;

@@ -2,33 +2,43 @@ import { changeOrder } from './changeOrder';
 import { applyAction } from './statusChanges';
 import type { BackendContext } from '../core/context';
 import { forEachDocument } from '../core/forEachDocument';
-import { getDispatchStates, getTimeoutTime } from '../dispatch/dispatchState';
+import { dispatchOrder } from '../dispatch/dispatchOrder';
+import {
+  getDispatchStates,
+  hasExpiredOffer,
+  isTimedOut,
+  needsOffer,
+  readOrderState,
+} from '../dispatch/dispatchState';
 import { closeOffer } from '../dispatch/offers';
 
 /** Compares every deadline with the clock, so an early, late or repeated call is harmless. */
-function applyDueDeadlines(context: BackendContext, orderId: string): Promise<void> {
-  return changeOrder(context, orderId, (change) => {
-    const { order, dispatch, now } = change;
-    if (now >= (getTimeoutTime(change) ?? Infinity)) {
-      order.cancelReason = order.status === 'placed' ? 'merchant_timeout' : 'no_driver';
-      applyAction(change, 'system', 'time_out');
-    } else if (dispatch.offer && now >= dispatch.offer.expiresAt) {
-      closeOffer(change, 'expired');
-    }
-  });
+async function applyDueDeadlines(context: BackendContext, orderId: string): Promise<void> {
+  // Most calls find their deadline already met or only repeat a search, and need no locks.
+  const state = await readOrderState(context, orderId);
+  const now = context.clock.now();
+  if (needsOffer(state, now)) {
+    await dispatchOrder(context, orderId);
+  } else if (isTimedOut(state, now) || hasExpiredOffer(state, now)) {
+    await changeOrder(context, orderId, (change) => {
+      const { order } = change;
+      if (isTimedOut(change, change.now)) {
+        order.cancelReason = order.status === 'placed' ? 'merchant_timeout' : 'no_driver';
+        applyAction(change, 'system', 'time_out');
+      } else if (hasExpiredOffer(change, change.now)) {
+        closeOffer(change, 'expired');
+      }
+    });
+  }
 }
 
+/** The task of one deadline. An order that has ended has no dispatch state. */
 export async function processOrderDeadline(
   context: BackendContext,
   orderId: string,
 ): Promise<void> {
-  // Most deadlines are met before their task runs; this read spares those tasks a transaction.
-  const deadlineAt: unknown = (await getDispatchStates(context).doc(orderId).get()).get(
-    'deadlineAt',
-  );
-  if (typeof deadlineAt === 'number' && deadlineAt <= context.clock.now()) {
-    await applyDueDeadlines(context, orderId);
-  }
+  const { exists } = await getDispatchStates(context).doc(orderId).get();
+  if (exists) await applyDueDeadlines(context, orderId);
 }
 
 /** Covers lost tasks, and searches again for every job that still waits for a driver. */

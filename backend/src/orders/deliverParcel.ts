@@ -6,7 +6,7 @@ import {
 
 import { changeOrder } from './changeOrder';
 import { notifyEvent } from './notify';
-import { recordRequest } from './orderTransaction';
+import { recordRequest } from './orderChange';
 import { createStatusError, requireParty } from './parties';
 import { applyAction } from './statusChanges';
 import { getCollection, requireData } from '../core/collections';

@@ -73,26 +73,32 @@ export async function hasActiveOrder(context: BackendContext, userId: string): P
   return snapshots.some((snapshot) => !snapshot.empty);
 }
 
+/** A transaction, because another party's erasure can rewrite the same lines. */
+function eraseParty(context: BackendContext, orderId: string, party: Party): Promise<void> {
+  const reference = getCollection(context, 'orders').doc(orderId);
+  return context.firestore.runTransaction(async (transaction) => {
+    const order = (await transaction.get(reference)).data();
+    // Another customer's active order to the user's phone number still needs its drop-off.
+    if (!order || (order.isActive && party === 'receiver')) return;
+    transaction.update(reference, { ...ERASURES[party].getErasedFields(order), cancelNote: '' });
+    if (party === 'customer' || party === 'receiver') {
+      transaction.delete(getCollection(context, 'orderContacts').doc(orderId));
+      transaction.delete(getCollection(context, 'deliveryCodes').doc(orderId));
+    }
+  });
+}
+
 /** Erases the user's personal fields from orders, whose totals stay. Idempotent. */
 export async function eraseOrderData(
   context: BackendContext,
-  user: Pick<User, 'id'>,
+  user: Pick<User, 'id' | 'phone'>,
 ): Promise<void> {
-  const { firestore } = context;
-  for (const [party, { idField, getErasedFields }] of Object.entries(ERASURES)) {
-    await forEachDocument(
-      getCollection(context, 'orders').where(idField, '==', user.id),
-      ({ ref }) =>
-        // A transaction, because another party's erasure can rewrite the same lines.
-        firestore.runTransaction(async (transaction) => {
-          const order = (await transaction.get(ref)).data();
-          if (order) transaction.update(ref, { ...getErasedFields(order), cancelNote: '' });
-          if (party === 'customer' || party === 'receiver') {
-            transaction.delete(getCollection(context, 'orderContacts').doc(ref.id));
-            transaction.delete(getCollection(context, 'deliveryCodes').doc(ref.id));
-          }
-        }),
-    );
+  for (const party of Object.keys(ERASURES) as Party[]) {
+    const orders = getCollection(context, 'orders').where(ERASURES[party].idField, '==', user.id);
+    await forEachDocument(orders, ({ id }) => eraseParty(context, id, party));
   }
+  // These orders name the user as recipient by phone number only.
+  const contacts = getCollection(context, 'orderContacts').where('receiverPhone', '==', user.phone);
+  await forEachDocument(contacts, ({ id }) => eraseParty(context, id, 'receiver'));
   await getCollection(context, 'driverStates').doc(user.id).delete();
 }

@@ -1,6 +1,6 @@
 import type { NotificationPayload, OrderActor, OrderStatus } from '@super-delivery/domain';
 
-import type { OrderChange } from './orderTransaction';
+import type { OrderChange } from './orderChange';
 import { getPartyIds, type Party } from './parties';
 import { addNotification } from '../notifications/addNotification';
 

@@ -1,7 +1,8 @@
 import { isSuccessStatus, OperationError } from '@super-delivery/domain';
 import { isEqual } from 'es-toolkit';
 
-import { runOrderTransaction, type OrderChange } from './orderTransaction';
+import { changeOrder } from './changeOrder';
+import type { OrderChange } from './orderChange';
 import { createStatusError, requireParty } from './parties';
 import { getCollection } from '../core/collections';
 import { defineOperation } from '../core/operation';
@@ -24,7 +25,7 @@ async function prepareRating(
 }
 
 export const rateOrder = defineOperation('rateOrder', 'customer', async (context, input, user) => {
-  await runOrderTransaction(context, input.orderId, async (change) => {
+  await changeOrder(context, input.orderId, async (change) => {
     const { order } = change;
     requireParty(order, user.id, ['customer']);
     if (!isSuccessStatus(order.status)) throw createStatusError(order, 'customer', 'rate');

@@ -7,8 +7,8 @@ import {
 } from '@super-delivery/domain';
 import { without } from 'es-toolkit';
 
+import { changeOrder } from './changeOrder';
 import { notifyEvent } from './notify';
-import { runOrderTransaction } from './orderTransaction';
 import { createStatusError, requireParty } from './parties';
 import { defineOperation } from '../core/operation';
 import { updateOfferCash } from '../dispatch/offers';
@@ -17,7 +17,7 @@ export const removeOrderItem = defineOperation(
   'removeOrderItem',
   'merchant',
   async (context, { orderId, lineId }, user) => {
-    await runOrderTransaction(context, orderId, (change) => {
+    await changeOrder(context, orderId, (change) => {
       const { order } = change;
       requireParty(order, user.id, ['merchant']);
       if (order.removedItems.some((item) => item.lineId === lineId)) return;

@@ -8,7 +8,7 @@ import {
 
 import { addToDailyTotals } from './dailyTotals';
 import { notifyEvent, notifyStatus } from './notify';
-import type { OrderChange } from './orderTransaction';
+import type { OrderChange } from './orderChange';
 import { createStatusError } from './parties';
 import { getCollection } from '../core/collections';
 import { closeOffer, excludeDriver } from '../dispatch/offers';

@@ -10,7 +10,7 @@ import {
 
 import { changeOrder } from './changeOrder';
 import { sendDeliveryCode } from './deliveryCodes';
-import { recordRequest, type OrderChange } from './orderTransaction';
+import { recordRequest, type OrderChange } from './orderChange';
 import { createStatusError, requireParty } from './parties';
 import { applyAction } from './statusChanges';
 import { getCollection } from '../core/collections';

@@ -124,3 +124,13 @@ it('leaves the driver idle when accept races cancellation', async () => {
     undefined,
   ]);
 });
+
+it('leaves no offer when a driver goes online while the ride is cancelled', async () => {
+  const driverId = await createDriver(100, { online: false });
+  const { orderId, customerId } = await requestRide();
+  await Promise.all([
+    backend.call(driverId, 'goOnline', { position: TEST_POSITION }),
+    performAction(backend, customerId, orderId, 'cancel'),
+  ]);
+  expect([await countDocuments('offers'), await countDocuments('dispatchStates')]).toEqual([0, 0]);
+});

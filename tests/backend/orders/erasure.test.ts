@@ -1,3 +1,4 @@
+import { getCollection, requireData } from '@super-delivery/backend/src/core/collections';
 import { eraseOrderData, hasActiveOrder } from '@super-delivery/backend/src/orders/erasure';
 
 import { createUser } from '../../../dev/seed/accounts';
@@ -8,6 +9,11 @@ import { setUpBackend } from '../../support/testBackend';
 const backend = setUpBackend();
 const { countDocuments, createDriver, placeDelivery, requestRide, sendParcel } =
   createOrderFixtures(backend);
+
+async function eraseUser(userId: string) {
+  const user = requireData(await getCollection(backend.context, 'users').doc(userId).get());
+  await eraseOrderData(backend.context, user);
+}
 
 async function readStoredOrder(orderId: string) {
   return JSON.stringify((await backend.context.firestore.doc(`orders/${orderId}`).get()).data());
@@ -27,7 +33,7 @@ it('reports an active order for each of its parties until it ends', async () => 
 it("erases a customer's names, notes, locations and contacts, and keeps the total", async () => {
   const { orderId, customerId } = await sendParcel({ note: 'Passport inside' });
   await performAction(backend, customerId, orderId, 'cancel', { note: 'Changed plans' });
-  await eraseOrderData(backend.context, { id: customerId });
+  await eraseUser(customerId);
   expect(await readStoredOrder(orderId)).not.toMatch(
     /Sophea|Chenda|Passport|Changed plans|Street|11\.5519/,
   );
@@ -41,7 +47,7 @@ it("erases a driver's name, plate and state", async () => {
   const driverId = await createDriver();
   const { orderId } = await requestRide();
   await advanceOrder(backend, orderId, 'completed');
-  await eraseOrderData(backend.context, { id: driverId });
+  await eraseUser(driverId);
   expect(await readStoredOrder(orderId)).not.toMatch(/Dara|1AB-2345/);
   expect(await countDocuments('driverStates')).toBe(0);
 });
@@ -57,6 +63,17 @@ it("erases a receiver's name and location", async () => {
 it("erases a merchant's store name and location", async () => {
   const { orderId, customerId, storeId } = await placeDelivery();
   await performAction(backend, customerId, orderId, 'cancel');
-  await eraseOrderData(backend.context, { id: storeId });
+  await eraseUser(storeId);
   expect(await readStoredOrder(orderId)).not.toMatch(/Bopha|Street 57/);
+});
+
+it('erases a recipient whom a delivery names by phone number only', async () => {
+  const recipient = await createUser(backend, { phone: RECEIVER_PHONE });
+  const { orderId, customerId } = await placeDelivery({
+    receiver: { name: 'Chenda', phone: RECEIVER_PHONE },
+  });
+  await performAction(backend, customerId, orderId, 'cancel');
+  await eraseUser(recipient.id);
+  expect(await readStoredOrder(orderId)).not.toMatch(/Chenda|Srah Chak/);
+  expect(await countDocuments('orderContacts')).toBe(0);
 });
