@@ -41,7 +41,13 @@ export function QueryPlaceholder({ query, skeleton = <SkeletonRows /> }: QueryPl
     );
   }
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')} testID="query-loading">
+    <View
+      accessible
+      tabIndex={0}
+      role="progressbar"
+      aria-label={t('common.loading')}
+      testID="query-loading"
+    >
       {skeleton}
     </View>
   );

@@ -1,5 +1,4 @@
 import { Tabs } from 'expo-router/js-tabs';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -27,7 +26,6 @@ interface RoleTab {
 }
 
 export function RoleTabs({ tabs }: { tabs: RoleTab[] }) {
-  const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   return (
     <Tabs
@@ -44,8 +42,6 @@ export function RoleTabs({ tabs }: { tabs: RoleTab[] }) {
           options={{
             title: label,
             tabBarButtonTestID: `tab-${name}`,
-            tabBarAccessibilityLabel:
-              badgeCount > 0 ? t('common.unreadCount', { label, count: badgeCount }) : label,
             tabBarIcon: ({ focused }) => (
               <View>
                 <Icon

@@ -16,6 +16,7 @@ export const common = {
   optional: 'Optional',
   increaseQuantity: 'Add one {{name}}',
   decreaseQuantity: 'Remove one {{name}}',
+  unread: '{{count}} unread',
   unreadCount: '{{label}}, {{count}} unread',
   errorTitle: 'This did not load',
   offlineBanner: 'You are offline. Showing what was last loaded.',

@@ -19,6 +19,7 @@ export const common: Translation<typeof english> = {
   optional: 'មិនចាំបាច់',
   increaseQuantity: 'បន្ថែម {{name}} មួយ',
   decreaseQuantity: 'ដក {{name}} មួយ',
+  unread: 'មិនទាន់អាន {{count}}',
   unreadCount: '{{label}} មិនទាន់អាន {{count}}',
   errorTitle: 'មិនអាចផ្ទុកបានទេ',
   offlineBanner: 'គ្មានអ៊ីនធឺណិត។ កំពុងបង្ហាញទិន្នន័យចុងក្រោយ។',
