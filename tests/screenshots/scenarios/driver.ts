@@ -67,8 +67,9 @@ export async function captureDriverShift({ backend, openApp, capture }: Scenario
   await findByTestId(page, 'offline-banner').waitFor();
   await click('job-action');
   await captureWhenVisible('open-navigation', 'driver-job-pending');
-  await page.context().setOffline(false);
   await click('job-action');
+  await captureWhenVisible('job-done', 'driver-job-done-pending');
+  await page.context().setOffline(false);
   await captureWhenVisible('dismiss-job', 'driver-job-done');
   await navigateTo(page, `/receipt/${deliveryId}`);
   await captureWhenVisible('receipt-screen', 'driver-receipt');

@@ -107,6 +107,7 @@ export function ShiftView({ driver }: { driver: DriverState }) {
           {actions}
         </>
       }
+      contentKey={offer?.orderId ?? job?.status}
       testID="driver-home"
     >
       <LocationNotice driver={driver} />
