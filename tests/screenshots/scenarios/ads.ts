@@ -107,9 +107,9 @@ export async function capturePosting({ backend, openApp, capture }: ScenarioTool
 
   await click(page, 'back');
   await navigateTo(page, '/post-ad');
+  await captureWhen('draft-restored', 'ad-form-draft');
   await page.context().setOffline(true);
-  await findByTestId(page, 'offline-banner').waitFor();
-  await captureWhen('draft-restored', 'ad-form-offline-draft');
+  await captureWhen('offline-banner', 'ad-form-offline');
   await navigateTo(page, '/ads');
   await captureWhen('browse-ads', 'ads-offline');
 }

@@ -44,6 +44,13 @@ export async function captureConversation({ backend, openApp, capture }: Scenari
   await findByTestId(page, 'retry-message').waitFor({ state: 'hidden' });
   await findByTestId(page, 'message-sending').waitFor({ state: 'hidden' });
 
+  await page.context().setOffline(true);
+  await findByTestId(page, 'offline-banner').waitFor();
+  await sendText('On my way.');
+  await captureWhen('message-sending', 'chat-offline');
+  await page.context().setOffline(false);
+  await findByTestId(page, 'message-sending').waitFor({ state: 'hidden' });
+
   await findByTestId(page, 'chat-options').click();
   await captureWhen('toggle-block', 'chat-options');
   await findByTestId(page, 'toggle-block').click();
@@ -55,12 +62,6 @@ export async function captureConversation({ backend, openApp, capture }: Scenari
   await findByTestId(page, 'blocks-empty').waitFor();
   await findByTestId(page, 'back').click();
 
-  await page.context().setOffline(true);
-  await findByTestId(page, 'offline-banner').waitFor();
-  await sendText('On my way.');
-  await captureWhen('message-sending', 'chat-offline');
-  await page.context().setOffline(false);
-  await findByTestId(page, 'message-sending').waitFor({ state: 'hidden' });
   await backend.call(seller.id, 'setAdState', { adId: ad.id, state: 'removed' });
   await captureWhen('ad-gone', 'chat-ad-gone');
 }

@@ -12,7 +12,7 @@ import { radius, spacing } from '../../theme';
 
 /** Half of the gap between the two columns of the grid. */
 export const GRID_CELL_PADDING = 6;
-const SKELETON_CARD_COUNT = 6;
+const SKELETON_CARD_COUNT = 4;
 
 interface AdCardProps {
   ad: AdSummary;

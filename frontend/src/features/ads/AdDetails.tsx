@@ -111,6 +111,7 @@ export function AdDetails({ ad, now }: { ad: Ad; now: number }) {
           {!isOwner && <VisitorSections ad={ad} now={now} />}
         </Column>
       </Animated.ScrollView>
+      <View style={[styles.statusBarScrim, { height: topInset }]} />
       <Animated.View aria-hidden style={[styles.bar, { paddingTop: topInset }, barStyle]}>
         <Row style={styles.barContent}>
           <AppText variant="title" numberOfLines={1}>
@@ -142,6 +143,14 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.screen,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.background,
+  },
+  // Keeps the status bar's dark text readable on a dark photo.
+  statusBarScrim: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    opacity: 0.7,
     backgroundColor: colors.background,
   },
   bar: {

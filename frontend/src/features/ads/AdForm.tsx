@@ -16,10 +16,13 @@ interface AdFormProps {
   onSubmit: (content: AdContent) => void;
   /** Shown above the fields. */
   banner?: ReactNode;
+  /** Shown below the fields. */
+  actions?: ReactNode;
 }
 
 /** The screen that both posting and editing show. */
-export function AdForm({ form, title, submitLabel, submission, onSubmit, banner }: AdFormProps) {
+export function AdForm(props: AdFormProps) {
+  const { form, title, submitLabel, submission, onSubmit, banner, actions } = props;
   const { t } = useTranslation();
   const [isUploading, setIsUploading] = useState(false);
   const { errors, submitCount } = useFormState({ control: form.control });
@@ -54,6 +57,7 @@ export function AdForm({ form, title, submitLabel, submission, onSubmit, banner 
     <ScrollScreen header={<ScreenHeader title={title} />} footer={footer} testID="ad-form">
       {banner}
       <AdFormFields control={form.control} onUploadingChange={setIsUploading} />
+      {actions}
     </ScrollScreen>
   );
 }

@@ -35,7 +35,7 @@ export function EditAdForm({ ad }: { ad: Ad }) {
       submitLabel={t('common.save')}
       submission={saveAd}
       onSubmit={(content) => saveAd.mutate({ ...content, requestId, adId: ad.id })}
-      banner={<OwnerActions isCompact ad={ad} offersEdit={false} onDeleted={goBack} />}
+      actions={<OwnerActions isCompact ad={ad} offersEdit={false} onDeleted={goBack} />}
     />
   );
 }

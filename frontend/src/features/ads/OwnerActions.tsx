@@ -65,6 +65,7 @@ export function OwnerActions({ ad, isCompact, offersEdit = true, onDeleted }: Ow
             isCompact={isCompact}
             variant="outline"
             label={t('common.edit')}
+            style={styles.editButton}
             onPress={() => router.push(`/post-ad?adId=${ad.id}`)}
             testID="edit-ad"
           />
@@ -84,4 +85,4 @@ export function OwnerActions({ ad, isCompact, offersEdit = true, onDeleted }: Ow
   );
 }
 
-const styles = StyleSheet.create({ stateButton: { flex: 1 } });
+const styles = StyleSheet.create({ editButton: { minWidth: '30%' }, stateButton: { flex: 1 } });
