@@ -1,8 +1,18 @@
-import { OperationError, type ErrorReason, type PartyAction } from '@super-delivery/domain';
+import {
+  OperationError,
+  type ErrorReason,
+  type Order,
+  type PartyAction,
+} from '@super-delivery/domain';
 import { onlineManager } from '@tanstack/react-query';
 
 import { i18n } from '../i18n';
-import { enqueueOrderAction, processActionQueue, useActionQueue } from './actionQueue';
+import {
+  enqueueOrderAction,
+  processActionQueue,
+  projectOrder,
+  useActionQueue,
+} from './actionQueue';
 import type { BackendClient } from './backendClient';
 import { useToastStore } from './toast';
 
@@ -74,6 +84,17 @@ it('sends the next action after a refused one', async () => {
   await enqueueActions('pick_up', 'deliver');
 
   expect(listSentActions()).toEqual(['pick_up', 'deliver']);
+});
+
+it('projects an applied action until its snapshot arrives', async () => {
+  const staleOrder = { id: 'order', type: 'delivery', status: 'ready' } as Order;
+
+  await enqueueActions('pick_up');
+
+  expect(projectOrder(staleOrder, 'driver', [])).toMatchObject({
+    status: 'picked_up',
+    isPending: false,
+  });
 });
 
 it('sends nothing under another user', async () => {

@@ -22,6 +22,7 @@ import { formatError } from '../i18n/format';
 
 /** After this many server faults an action is dropped, so that it cannot block the queue. */
 const MAX_SERVER_FAULT_COUNT = 5;
+const MAX_APPLIED_ACTION_COUNT = 50;
 
 type QueuedAction = ParsedInput<'transitionOrder'>;
 
@@ -30,6 +31,9 @@ export const useActionQueue = createUserStore(
   z.object({ actions: z.array(operationContracts.transitionOrder.input) }),
   { actions: [] },
 );
+
+/** A response can precede the order's snapshot, so applied actions stay in the projection. */
+let appliedActions: QueuedAction[] = [];
 
 /** Persists a status action and sends it when online. A repeat of a queued action is ignored. */
 export function enqueueOrderAction(action: Omit<QueuedAction, 'requestId'>): void {
@@ -76,6 +80,8 @@ export function processActionQueue(backend: BackendClient, uid: string): Unsubsc
     if (error) {
       playWarningHaptic();
       showToast(formatError(error));
+    } else {
+      appliedActions = [...appliedActions, action].slice(-MAX_APPLIED_ACTION_COUNT);
     }
     failureCount = 0;
     serverFaultCount = 0;
@@ -92,6 +98,7 @@ export function processActionQueue(backend: BackendClient, uid: string): Unsubsc
   ];
   return () => {
     isStopped = true;
+    appliedActions = [];
     clearTimeout(retryTimer);
     for (const unsubscribe of subscriptions) unsubscribe();
   };
@@ -108,14 +115,14 @@ export function projectOrder(
   actor: OrderActor,
   actions: QueuedAction[],
 ): ProjectedOrder {
-  const ownActions = actions.filter(({ orderId }) => orderId === order.id);
+  const isOwnAction = ({ orderId }: QueuedAction) => orderId === order.id;
   let { status, prepMinutes } = order;
-  for (const action of ownActions) {
+  for (const action of [...appliedActions, ...actions].filter(isOwnAction)) {
     status = getNextStatus({ type: order.type, status }, actor, action.action) ?? status;
     prepMinutes = action.prepMinutes ?? prepMinutes;
   }
   const isActive = !isTerminalStatus(status);
-  return { ...order, status, prepMinutes, isActive, isPending: ownActions.length > 0 };
+  return { ...order, status, prepMinutes, isActive, isPending: actions.some(isOwnAction) };
 }
 
 export function useProjectedOrder(order: Order, actor: OrderActor): ProjectedOrder {
