@@ -46,6 +46,22 @@ module.exports = defineConfig([
     },
   },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  {
+    // Hermes lacks these, and tests on Node would not reveal it.
+    files: ['domain/**', 'frontend/**'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...['toSorted', 'isWellFormed', 'toWellFormed'].map((property) => ({ property })),
+        ...['Object', 'Map'].map((object) => ({ object, property: 'groupBy' })),
+        ...['RelativeTimeFormat', 'Segmenter', 'ListFormat', 'DisplayNames'].map((property) => ({
+          object: 'Intl',
+          property,
+        })),
+        { object: 'Array', property: 'fromAsync' },
+      ],
+    },
+  },
   restrictImports(
     ['domain/**'],
     [...NON_PRODUCTION, ...BACKEND, ...FRONTEND, 'firebase', 'firebase-functions'],

@@ -1,5 +1,7 @@
 const path = require('node:path');
 
+const { withInfoPlist } = require('expo/config-plugins');
+
 const BRAND_COLOR = '#067A66';
 const APPLICATION_ID = 'com.superdelivery.app';
 
@@ -42,6 +44,14 @@ const privacyManifests = {
   })),
 };
 
+/** Removes the `fetch` mode that expo-task-manager adds and the app does not use. */
+function withLocationBackgroundModeOnly(config) {
+  return withInfoPlist(config, (modConfig) => {
+    modConfig.modResults.UIBackgroundModes = ['location'];
+    return modConfig;
+  });
+}
+
 /** Returns the Expo config of a project in `projectRoot` that runs this app on a phone. */
 module.exports = function createAppConfig(projectRoot, applicationId = APPLICATION_ID) {
   const resolveAsset = (name) =>
@@ -71,14 +81,16 @@ module.exports = function createAppConfig(projectRoot, applicationId = APPLICATI
         foregroundImage: resolveAsset('adaptive-icon.png'),
         backgroundColor: BRAND_COLOR,
       },
+      // expo-task-manager schedules persisted jobs, which Android refuses without this permission.
+      permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
+      // The storage permissions stay, because the camera needs them before Android 10.
       blockedPermissions: [
-        'READ_EXTERNAL_STORAGE',
-        'WRITE_EXTERNAL_STORAGE',
-        'RECORD_AUDIO',
-        'SYSTEM_ALERT_WINDOW',
-      ].map((name) => `android.permission.${name}`),
+        'android.permission.RECORD_AUDIO',
+        'android.permission.SYSTEM_ALERT_WINDOW',
+      ],
     },
     plugins: [
+      withLocationBackgroundModeOnly,
       'expo-router',
       '@rnmapbox/maps',
       ['expo-localization', { supportedLocales: ['en', 'km'] }],
@@ -106,7 +118,6 @@ module.exports = function createAppConfig(projectRoot, applicationId = APPLICATI
           locationAlwaysPermission: false,
           locationAlwaysAndWhenInUsePermission: false,
           motionUsagePermission: false,
-          isIosBackgroundLocationEnabled: true,
           isAndroidForegroundServiceEnabled: true,
         },
       ],
