@@ -7,6 +7,7 @@ import { isNetworkError, useIsOnline } from '../../services/connectivity';
 import { useLiveDocument } from '../../services/liveData';
 import { useServices } from '../../services/ServicesContext';
 import { useCurrentUser } from '../../services/session';
+import { useUnsentMessageCount } from '../chat/outbox';
 
 /** Confirms, takes an online driver offline, and signs out, which erases the phone's caches. */
 export function useSignOut() {
@@ -14,6 +15,7 @@ export function useSignOut() {
   const { backend } = useServices();
   const user = useCurrentUser();
   const isOnline = useIsOnline();
+  const unsentCount = useActionQueue(({ actions }) => actions.length) + useUnsentMessageCount();
   const driverState = useLiveDocument('driverStates', user.role === 'driver' ? user.id : null).data;
 
   const { mutate, isPending } = useMutation({
@@ -29,16 +31,15 @@ export function useSignOut() {
     },
   });
 
-  function getMessage(unsentCount: number): string {
+  function getMessage(): string {
     if (unsentCount > 0) return t('account.signOut.unsentActions', { count: unsentCount });
     return t(driverState?.online ? 'account.signOut.onlineDriver' : 'account.signOut.message');
   }
 
   async function signOut() {
-    const unsentCount = useActionQueue.getState().actions.length;
     const isConfirmed = await requestConfirmation({
       title: t('account.signOut.title'),
-      message: getMessage(unsentCount),
+      message: getMessage(),
       confirmLabel: t('account.signOut.action'),
       isDestructive: unsentCount > 0,
     });

@@ -44,7 +44,7 @@ function ApplicationHeader({ application }: { application: Application }) {
         <IllustrationTile name={application.vehicle} tint="ride" size={THUMBNAIL_SIZE} />
       )}
       <Column fill>
-        <AppText variant="subheading">{isStore ? application.name : application.plate}</AppText>
+        <AppText variant="title">{isStore ? application.name : application.plate}</AppText>
         <AppText variant="caption" color="textSecondary">
           {isStore
             ? `${t(`common.storeCategories.${application.category}`)} · ${application.addressText}`

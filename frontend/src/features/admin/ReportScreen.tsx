@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Divider } from 'react-native-paper';
 
 import { AdminOrderCard } from './AdminOrderCard';
@@ -22,6 +23,7 @@ import {
 import { formatDate, formatTime } from '../../i18n/format';
 import { goBack } from '../../services/navigation';
 import { useOperationQuery } from '../../services/operations';
+import { spacing } from '../../theme';
 
 export function ReportScreen() {
   const { t } = useTranslation();
@@ -47,7 +49,7 @@ export function ReportScreen() {
       <QueryView query={query}>
         {({ report, order, ad, adOwner }) => (
           <>
-            <Card testID="report-details">
+            <Card style={styles.reportCard}>
               <Row gap="sm" wrap>
                 <Tag
                   tone={report.isResolved ? 'success' : 'warning'}
@@ -78,3 +80,5 @@ export function ReportScreen() {
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({ reportCard: { paddingBottom: spacing.xs } });

@@ -1,6 +1,6 @@
 export const account = {
   sections: {
-    customer: 'Your things',
+    customer: 'Saved and posted',
     driver: 'Your work',
     merchant: 'Your business',
     app: 'Language and help',
@@ -38,9 +38,9 @@ export const account = {
     message: 'Everything saved only on this phone will be cleared. Your account stays as it is.',
     onlineDriver: 'You will go offline and get no more job offers.',
     unsentActions_one:
-      'An order update has not been sent yet. If you sign out now, it will be lost.',
+      'An order update or message has not been sent yet. If you sign out now, it will be lost.',
     unsentActions_other:
-      '{{count}} order updates have not been sent yet. If you sign out now, they will be lost.',
+      '{{count}} order updates or messages have not been sent yet. If you sign out now, they will be lost.',
   },
   suspended: {
     title: 'Your account is suspended',

@@ -66,7 +66,7 @@ export const legal = {
       },
       retention: {
         title: 'How long we keep it',
-        body: 'Sign-in codes expire after 5 minutes, uploaded photos that you never use after 7 days, and notifications after 30 days. To stop abuse we count requests for about a day under a scrambled form of your number or IP address. Our host also keeps technical logs of requests.\nEverything else stays until you delete it or your account. Your phone keeps a copy of recent lists for offline use, which is cleared when you sign out.',
+        body: 'Sign-in codes expire after 5 minutes, uploaded photos that you never use after 7 days, and notifications and the number of a receiver on an order after 30 days. To stop abuse we count requests for about a day under a scrambled form of your number or IP address. Our host also keeps technical logs of requests.\nEverything else stays until you delete it or your account. Your phone keeps a copy of recent lists for offline use, which is cleared when you sign out.',
       },
       deletion: {
         title: 'Deleting your account',

@@ -3,7 +3,7 @@ import type { Translation } from '../types';
 
 export const account: Translation<typeof english> = {
   sections: {
-    customer: 'របស់អ្នក',
+    customer: 'បានរក្សាទុក និងបានផ្សាយ',
     driver: 'ការងាររបស់អ្នក',
     merchant: 'អាជីវកម្មរបស់អ្នក',
     app: 'ភាសា និងជំនួយ',
@@ -40,7 +40,7 @@ export const account: Translation<typeof english> = {
     title: 'ចាកចេញពីគណនី?',
     message: 'អ្វីដែលរក្សាទុកតែក្នុងទូរសព្ទនេះនឹងត្រូវសម្អាត។ គណនីរបស់អ្នកនៅដដែល។',
     onlineDriver: 'អ្នកនឹងឈប់អនឡាញ ហើយលែងទទួលបានការងារថ្មីទៀត។',
-    unsentActions_other: 'មានបច្ចុប្បន្នភាពការកម្ម៉ង់ {{count}} មិនទាន់បានបញ្ជូន។ បើចាកចេញឥឡូវ វានឹងបាត់បង់។',
+    unsentActions_other: 'មានបច្ចុប្បន្នភាពការកម្ម៉ង់ ឬសារ {{count}} មិនទាន់បានបញ្ជូន។ បើចាកចេញឥឡូវ វានឹងបាត់បង់។',
   },
   suspended: {
     title: 'គណនីរបស់អ្នកត្រូវបានផ្អាក',
