@@ -16,7 +16,7 @@ export const MAP_COLORS = {
   waterLabel: '#34626F',
 };
 
-const MIN_LOCAL_ROAD_ZOOM = 11.3;
+const MIN_LOCAL_ROAD_ZOOM = 10.6;
 const MIN_BUILDING_ZOOM = 13.4;
 /** Roads widen with the zoom, but more slowly than the map's scale. */
 const ROAD_GROWTH_EXPONENT = 0.6;

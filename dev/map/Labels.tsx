@@ -86,7 +86,7 @@ export function Labels({ zoom, size, locate, markerPositions }: LabelsProps) {
       {hasDot && <Circle cx={x} cy={y} r={3.5} stroke={MAP_COLORS.road} strokeWidth={1.5} />}
       <Text
         x={x}
-        y={hasDot ? y - 8 : y + FONT_SIZE / 2}
+        y={hasDot ? y + 16 : y + FONT_SIZE / 2}
         fontFamily={fontFamilies.regular}
         fontSize={FONT_SIZE}
         letterSpacing={hasDot ? 0 : 0.8}

@@ -12,7 +12,7 @@ export const PROJECT_LIST_PATH = path.join(__dirname, '../../data/places.json');
 const nameSchema = z
   .string()
   .trim()
-  .transform((name) => Array.from(name).slice(0, MAX_NAME_LENGTH).join(''));
+  .transform((name) => Array.from(name.replace(/\s+/g, ' ')).slice(0, MAX_NAME_LENGTH).join(''));
 
 const placeRowSchema = z.object({
   id: z.string().trim().min(1),

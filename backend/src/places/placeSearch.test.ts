@@ -1,4 +1,9 @@
-import { coordinatesSchema, type Coordinates, type Language } from '@super-delivery/domain';
+import {
+  coordinatesSchema,
+  PHNOM_PENH_CENTRE,
+  type Coordinates,
+  type Language,
+} from '@super-delivery/domain';
 import fc from 'fast-check';
 
 import type { PlaceIndex } from './placeIndex';
@@ -103,6 +108,11 @@ describe('describePosition', () => {
     expect(describePosition(places, { position: BESIDE_RUSSIAN_MARKET, language: 'km' }).text).toBe(
       'ជិត ផ្សារទួលទំពូង, ទួលទំពូង, ភ្នំពេញ',
     );
+  });
+
+  it('names the sangkat at the centre of a city', () => {
+    const { areaText } = describePosition(places, { position: PHNOM_PENH_CENTRE, language: 'en' });
+    expect(areaText).toBe('Chaktomuk, Phnom Penh');
   });
 
   it('names no landmark when the nearest is over 300 m away', () => {

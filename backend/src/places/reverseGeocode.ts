@@ -43,16 +43,12 @@ function findLandmark(places: PlaceIndex, position: Coordinates): Place | undefi
 
 /** The list has no boundaries, so a position takes the area and the city of the nearest place. */
 function findEnclosingPlaces(places: PlaceIndex, position: Coordinates): Place[] {
-  const nearest = findNearest(
-    places,
-    position,
-    MAX_PROVINCE_METERS,
-    ({ kind }) => kind !== 'province' && kind !== 'district',
-  );
-  if (!nearest) return [];
-  return estimateMeters(position, nearest) <= MAX_AREA_METERS
-    ? getEnclosingPlaces(places, nearest)
-    : getPlaces(places, [nearest.provinceIndex]);
+  const nearby =
+    findNearest(places, position, MAX_AREA_METERS, ({ areaIndex }) => areaIndex !== null) ??
+    findNearest(places, position, MAX_AREA_METERS, ({ kind }) => kind !== 'province');
+  if (nearby) return getEnclosingPlaces(places, nearby);
+  const distant = findNearest(places, position, MAX_PROVINCE_METERS);
+  return getPlaces(places, [distant?.provinceIndex ?? null]);
 }
 
 export function describePosition(

@@ -22,7 +22,8 @@ export const MAX_ZOOM = 18;
 const MAX_FIT_ZOOM = 14;
 /** Keeps the largest marker inside the visible area. */
 const FIT_PADDING = 48;
-const MIN_FIT_LENGTH = 40;
+/** A small map gives up padding, so that the positions keep this share of it. */
+const MIN_FIT_RATIO = 0.6;
 /** The width of the world, in points, at Mapbox's zoom level 0. */
 const WORLD_SIZE = 512;
 
@@ -49,7 +50,8 @@ function measureRange(values: number[]): { middle: number; length: number } {
 }
 
 function calculateFitZoom(visibleLength: number, lengthAtZoomZero: number): number {
-  return Math.log2(Math.max(MIN_FIT_LENGTH, visibleLength - 2 * FIT_PADDING) / lengthAtZoomZero);
+  const fitLength = Math.max(1, visibleLength * MIN_FIT_RATIO, visibleLength - 2 * FIT_PADDING);
+  return Math.log2(fitLength / lengthAtZoomZero);
 }
 
 /** `visibleSize` is the size of the map less its insets. */
