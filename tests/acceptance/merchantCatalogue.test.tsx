@@ -44,6 +44,16 @@ it('lists a new product that is priced in riel', async () => {
   expect(screen.getByText('$2.50')).toBeOnTheScreen();
 });
 
+it('lists the new price of an edited product', async () => {
+  await openCatalogue(['Kuy teav']);
+
+  fireEvent.press(screen.getByText('Kuy teav'));
+  fireEvent.changeText(await screen.findByTestId('product-price'), '4,25');
+  fireEvent.press(screen.getByTestId('save-product'));
+
+  expect(await screen.findByText('$4.25')).toBeOnTheScreen();
+});
+
 it('removes a deleted product from the list', async () => {
   await openCatalogue(['Kuy teav', 'Lort cha']);
 
@@ -71,6 +81,28 @@ it('moves a product up', async () => {
 
   await waitFor(async () => expect((await readProduct('Lort cha'))?.sort).toBe(0));
   expect(screen.getByLabelText('Move Lort cha up')).toBeDisabled();
+});
+
+it('renames a section', async () => {
+  await openCatalogue(['Kuy teav']);
+
+  fireEvent.press(screen.getByTestId('edit-sections'));
+  fireEvent.press(await screen.findByTestId('section-row'));
+  fireEvent.changeText(await screen.findByTestId('section-name'), 'Soups');
+  fireEvent.press(screen.getByTestId('save-section'));
+
+  expect(await screen.findByLabelText('Move Soups up')).toBeOnTheScreen();
+});
+
+it('deletes a section', async () => {
+  await openCatalogue(['Kuy teav']);
+
+  fireEvent.press(screen.getByTestId('edit-sections'));
+  fireEvent.press(await screen.findByTestId('section-row'));
+  fireEvent.press(await screen.findByTestId('delete-section'));
+  fireEvent.press(await screen.findByTestId('confirmation-confirm'));
+
+  expect(await screen.findByText('No sections yet')).toBeOnTheScreen();
 });
 
 it('finds a product that is beyond the loaded pages', async () => {

@@ -82,7 +82,7 @@ export const merchant: Translation<typeof english> = {
   soldOut: {
     title: 'មានទំនិញអស់មែនទេ?',
     message: 'ដកវាចេញ ហើយរៀបចំទំនិញដែលនៅសល់។',
-    removeLabel: 'ដក {{name}} ចេញ',
+    removeLabel: 'ដកចេញ {{name}}',
     confirmTitle: 'ដក {{name}} ចេញ?',
     confirmMessage: 'យើងនឹងប្រាប់អតិថិជន ហើយបន្ថយតម្លៃសរុប។ មិនអាចដាក់ចូលវិញបានទេ។',
     removed: 'បានដក {{name}} ចេញ។ ដាក់ថាអស់ក្នុងបញ្ជីទំនិញដែរទេ?',

@@ -6,8 +6,8 @@ import { Divider } from 'react-native-paper';
 
 import { DriverRow } from './DriverRow';
 import { AcceptControls, MarkReadyButton } from './OrderActions';
-import { OrderTicket } from './OrderTicket';
 import type { OrderSheetStep } from './OrderSheet';
+import { OrderTicket } from './OrderTicket';
 import { OrderTimer } from './OrderTimer';
 import { AppText, Card, Column, IconButton, Price, Row, Touchable } from '../../../components';
 import { formatTimeAgo } from '../../../i18n/format';

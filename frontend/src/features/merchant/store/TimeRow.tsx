@@ -17,12 +17,11 @@ function padTimePart(value: number): string {
 interface TimePartGridProps {
   label: string;
   options: number[];
-  columnCount: number;
   value: number;
   onChange: (value: number) => void;
 }
 
-function TimePartGrid({ label, options, columnCount, value, onChange }: TimePartGridProps) {
+function TimePartGrid({ label, options, value, onChange }: TimePartGridProps) {
   return (
     <FieldGroup label={label}>
       <Row wrap role="radiogroup" aria-label={label}>
@@ -32,7 +31,7 @@ function TimePartGrid({ label, options, columnCount, value, onChange }: TimePart
             label={padTimePart(option)}
             isSelected={option === value}
             onPress={() => onChange(option)}
-            style={[styles.option, { width: `${Math.floor(1000 / columnCount) / 10}%` }]}
+            style={styles.option}
           />
         ))}
       </Row>
@@ -63,14 +62,12 @@ export function TimeRow({ label, icon, value, onChange, testID }: TimeRowProps) 
         <TimePartGrid
           label={t('merchant.hours.hour')}
           options={HOUR_OPTIONS}
-          columnCount={6}
           value={hour}
           onChange={(nextHour) => onChange(nextHour * MINUTES_PER_HOUR + minute)}
         />
         <TimePartGrid
           label={t('merchant.hours.minute')}
           options={MINUTE_OPTIONS}
-          columnCount={MINUTE_OPTIONS.length}
           value={minute}
           onChange={(nextMinute) => onChange(hour * MINUTES_PER_HOUR + nextMinute)}
         />
@@ -80,4 +77,4 @@ export function TimeRow({ label, icon, value, onChange, testID }: TimeRowProps) 
   );
 }
 
-const styles = StyleSheet.create({ option: { paddingHorizontal: 1 } });
+const styles = StyleSheet.create({ option: { width: '25%', paddingHorizontal: 2 } });
