@@ -20,12 +20,7 @@ function CartDock({ seller, showsSeller }: { seller: Seller; showsSeller: boolea
   return (
     <Animated.View entering={FadeInDown.duration(durationsMs.base)}>
       <Dock>
-        <Touchable
-          aria-label={t('cart.viewLabel', { items: t('cart.itemCount', { count }), subtotal })}
-          style={styles.button}
-          onPress={() => setIsSheetVisible(true)}
-          testID="view-cart"
-        >
+        <Touchable style={styles.button} onPress={() => setIsSheetVisible(true)} testID="view-cart">
           <View style={styles.count}>
             <AppText variant="bodyStrong" color="textInverse">
               {count}

@@ -1,7 +1,7 @@
 import { calculateSubtotalCents, formatUsd, type StoreCategory } from '@super-delivery/domain';
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
 import { getLineKey, type CartLine } from './cart';
@@ -10,8 +10,12 @@ import { NoteSheet } from './NoteSheet';
 import { AppText, Column, Photo, QuantityStepper, Row, Touchable } from '../../components';
 import { spacing } from '../../theme';
 
+/** In a narrower window, a photo would leave too little room for the name. */
+const MIN_WIDTH_FOR_PHOTO = 350;
+
 function CartLineRow({ line, category }: { line: CartLine; category: StoreCategory }) {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
   const [isEditingNote, setIsEditingNote] = useState(false);
   return (
     <Row gap="sm" style={styles.row} testID={`cart-line-${line.productId}`}>
@@ -20,7 +24,14 @@ function CartLineRow({ line, category }: { line: CartLine; category: StoreCatego
         style={styles.summary}
         onPress={() => setIsEditingNote(true)}
       >
-        <Photo photoUrl={line.photoUrl} fallback={category} tint={category} style={styles.photo} />
+        {width / fontScale >= MIN_WIDTH_FOR_PHOTO && (
+          <Photo
+            photoUrl={line.photoUrl}
+            fallback={category}
+            tint={category}
+            style={styles.photo}
+          />
+        )}
         <Column fill>
           <AppText variant="bodyStrong" numberOfLines={2}>
             {line.name}

@@ -40,7 +40,11 @@ export function SearchScreen() {
       testID="search-screen"
       header={
         <SearchHeader
-          placeholder={t(`search.placeholders.${category ?? 'all'}`)}
+          placeholder={
+            category
+              ? t('search.inCategory', { category: t(`common.storeCategories.${category}`) })
+              : t('search.everywhere')
+          }
           onSubmitEditing={recordSearch}
           {...fieldProps}
         />

@@ -21,9 +21,8 @@ function StoreSearch({ store }: { store: Store }) {
     'searchStoreProducts',
     query ? { storeId: store.id, query } : null,
   );
-  const title = t('search.inStore', { store: store.name });
   return (
-    <Screen header={<SearchHeader placeholder={title} {...fieldProps} />}>
+    <Screen header={<SearchHeader placeholder={t('search.inStore')} {...fieldProps} />}>
       {isSearching ? (
         <QueryList
           key={query}

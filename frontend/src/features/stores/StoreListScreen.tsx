@@ -87,7 +87,7 @@ export function StoreListScreen() {
         )}
         ListHeaderComponent={needsAddress ? <AddressInvitation /> : null}
         ListHeaderComponentStyle={styles.invitation}
-        skeleton={<StoreCardSkeletons cardCount={3} />}
+        skeleton={<StoreCardSkeletons cardCount={2} />}
         emptyState={emptyState}
       />
       <CartBar />

@@ -13,12 +13,14 @@ import { StoreSummary } from './StoreSummary';
 import { StoreTopBar, TOP_BAR_HEIGHT } from './StoreTopBar';
 import { useCatalogue } from './useCatalogue';
 import { useCatalogueScroll } from './useCatalogueScroll';
-import { Button, EmptyState, Photo, QueryList, useTopInset } from '../../components';
+import { Button, EmptyState, Photo, QueryList, SkeletonRows, useTopInset } from '../../components';
 import { goBack } from '../../services/navigation';
 import { colors, radius, spacing } from '../../theme';
 import { CartBar } from '../cart/CartBar';
 
 const COVER_HEIGHT = 220;
+/** Taller than the screen, so that the chips stay pinned while a section loads. */
+const SKELETON_ROW_COUNT = 10;
 /** Keeps the dark status bar legible on any photo. */
 const STATUS_BAR_SCRIM = [colors.background, `${colors.background}00`] as const;
 
@@ -98,6 +100,7 @@ function StoreCatalogue({ store }: { store: Store }) {
         onScroll={handleScroll}
         scrollEventThrottle={32}
         contentContainerStyle={styles.content}
+        skeleton={<SkeletonRows rowCount={SKELETON_ROW_COUNT} />}
         emptyState={
           <EmptyState
             illustration={store.category}

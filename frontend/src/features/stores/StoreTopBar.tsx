@@ -41,7 +41,7 @@ export function StoreTopBar({ store, isCollapsed, children }: StoreTopBarProps) 
         </Animated.View>
         <IconButton
           icon="search"
-          label={t('search.inStore', { store: store.name })}
+          label={t('search.inStore')}
           onPress={() => router.push(`/store-search/${store.id}`)}
           testID="search-store"
         />

@@ -1,9 +1,12 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState } from 'react';
 import type { LayoutChangeEvent, NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+import { useDebouncedCallback } from 'use-debounce';
 
 import type { CatalogueRow } from './catalogueRows';
 import { spacing } from '../../theme';
+
+const SCROLL_IDLE_DELAY_MS = 250;
 
 interface CatalogueScrollOptions {
   rows: CatalogueRow[] | undefined;
@@ -20,6 +23,11 @@ export function useCatalogueScroll(options: CatalogueScrollOptions) {
   const isJumpingRef = useRef(false);
   const [phase, setPhase] = useState<'expanded' | 'collapsed' | 'pinned'>('expanded');
 
+  // A tapped chip stays selected, even when the list ends before its heading reaches the bar.
+  const endJumpWhenIdle = useDebouncedCallback(() => {
+    isJumpingRef.current = false;
+  }, SCROLL_IDLE_DELAY_MS);
+
   function handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>) {
     const list = listRef.current;
     if (!list) return;
@@ -27,7 +35,10 @@ export function useCatalogueScroll(options: CatalogueScrollOptions) {
     // The chips end the list's header, so this is 0 at the moment they reach the bar.
     const rowOffset = barBottom + chipsHeightRef.current - list.getFirstItemOffset();
     setPhase(rowOffset > 0 ? 'pinned' : barBottom > coverHeight ? 'collapsed' : 'expanded');
-    if (isJumpingRef.current) return;
+    if (isJumpingRef.current) {
+      endJumpWhenIdle();
+      return;
+    }
     const heading = rows
       .filter(
         (row, index) =>
@@ -46,7 +57,7 @@ export function useCatalogueScroll(options: CatalogueScrollOptions) {
       viewOffset: -(barHeight + chipsHeightRef.current),
       animated: true,
     });
-    isJumpingRef.current = false;
+    endJumpWhenIdle();
   }
 
   function scrollToFirstRow() {

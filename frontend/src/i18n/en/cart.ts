@@ -1,7 +1,6 @@
 export const cart = {
   title: 'Your cart',
   view: 'View cart',
-  viewLabel: 'View cart, {{items}}, {{subtotal}}',
   itemCount_one: '{{count}} item',
   itemCount_other: '{{count}} items',
   goToCheckout: 'Go to checkout',

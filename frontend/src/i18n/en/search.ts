@@ -17,7 +17,9 @@ export const search = {
   clear: 'Clear the search',
   noResultsTitle: 'Nothing found',
   noResultsMessage: 'Nothing matches “{{query}}”. Try a shorter word, in Khmer or English.',
-  inStore: 'Search {{store}}',
+  everywhere: 'Store, dish or product',
+  inCategory: 'Search {{category}}',
+  inStore: 'Search this store',
   inStoreTitle: 'What are you looking for?',
   inStoreMessage: 'Type at least {{limit}} letters of its name.',
 };

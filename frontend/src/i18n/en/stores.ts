@@ -17,7 +17,8 @@ export const stores = {
     },
   },
   showAll: 'Show all stores',
-  centreNotice: 'These stores are around central Phnom Penh. Set your address to see your own.',
+  centreNotice:
+    'These stores are around central Phnom Penh. Set your address to see what delivers to you.',
   setAddress: 'Set my address',
   new: 'New',
   open: 'Open',

@@ -4,7 +4,6 @@ import type { Translation } from '../types';
 export const cart: Translation<typeof english> = {
   title: 'កន្ត្រករបស់អ្នក',
   view: 'មើលកន្ត្រក',
-  viewLabel: 'មើលកន្ត្រក {{items}} {{subtotal}}',
   itemCount_other: 'ទំនិញ {{count}}',
   goToCheckout: 'បន្តទៅការកម្ម៉ង់',
   addItems: 'បន្ថែមទំនិញ',

@@ -20,7 +20,9 @@ export const search: Translation<typeof english> = {
   clear: 'សម្អាតការស្វែងរក',
   noResultsTitle: 'រកមិនឃើញទេ',
   noResultsMessage: 'គ្មានលទ្ធផលសម្រាប់ «{{query}}» ទេ។ សាកពាក្យខ្លីជាងនេះ ជាខ្មែរ ឬអង់គ្លេស។',
-  inStore: 'ស្វែងរកក្នុង {{store}}',
+  everywhere: 'ហាង ម្ហូប ឬទំនិញ',
+  inCategory: 'ស្វែងរក{{category}}',
+  inStore: 'ស្វែងរកក្នុងហាងនេះ',
   inStoreTitle: 'តើអ្នកកំពុងរកអ្វី?',
   inStoreMessage: 'សូមវាយឈ្មោះយ៉ាងតិច {{limit}} តួអក្សរ។',
 };
