@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { createIndexTokens, listQueryTokens, selectQueryToken } from './ngrams';
+import { createIndexTokens, listQueryTokens } from './ngrams';
 
 it('indexes a text under every token of each of its substrings', () => {
   const partArbitrary = fc.string({ unit: 'grapheme' });
@@ -21,10 +21,10 @@ it('does not split a surrogate pair', () => {
 });
 
 it.each([
-  ['pho', 'pho'],
-  ['noodle', 'noodle'],
-  ['chicken pizza', 'ken pi'],
-  ['', ''],
-])('selects for the query %j the token %j', (query, expectedToken) => {
-  expect(selectQueryToken(query)).toBe(expectedToken);
+  ['pho', ['pho']],
+  ['curry', ['curr', 'urry']],
+  ['noodles', ['noodle', 'oodles']],
+  ['', []],
+])('lists for the query %j the tokens %j', (query, expectedTokens) => {
+  expect(listQueryTokens(query)).toEqual(expectedTokens);
 });

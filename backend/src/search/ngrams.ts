@@ -1,4 +1,4 @@
-import { maxBy, uniq, windowed } from 'es-toolkit';
+import { uniq, windowed } from 'es-toolkit';
 
 /** In code points, ascending. Changing these lengths invalidates every stored token. */
 const TOKEN_LENGTHS = [1, 2, 3, 4, 6];
@@ -13,23 +13,12 @@ export function createIndexTokens(normalizedText: string): string[] {
   return uniq(TOKEN_LENGTHS.flatMap((length) => listNgrams(codePoints, length)));
 }
 
-/** Returns the longest tokens that every text containing `normalizedQuery` is indexed under. */
+/**
+ * Returns the longest tokens that every text containing `normalizedQuery` is indexed under. A
+ * filter on one of them admits false positives, so the caller verifies the substring.
+ */
 export function listQueryTokens(normalizedQuery: string): string[] {
   const codePoints = Array.from(normalizedQuery);
   const tokenLength = TOKEN_LENGTHS.filter((length) => length <= codePoints.length).at(-1);
   return tokenLength ? uniq(listNgrams(codePoints, tokenLength)) : [];
-}
-
-/** An n-gram that spans two words is usually rarer than one inside a word. */
-function scoreSelectivity(token: string): number {
-  const spaceIndex = token.indexOf(' ');
-  return Math.min(spaceIndex, token.length - 1 - spaceIndex);
-}
-
-/**
- * Returns the value for an `array-contains` filter. The filter admits false positives, so the
- * caller verifies the substring. An empty query returns an empty token, which matches nothing.
- */
-export function selectQueryToken(normalizedQuery: string): string {
-  return maxBy(listQueryTokens(normalizedQuery), scoreSelectivity) ?? '';
 }

@@ -10,7 +10,8 @@ export type SampleProduct = [
 ];
 
 export interface SampleStore {
-  fields: Partial<Store> & Pick<Store, 'id' | 'name' | 'category'>;
+  fields: Partial<Store> &
+    Pick<Store, 'id' | 'name' | 'category' | 'lat' | 'lng' | 'deliveryRadiusKm'>;
   cover: [emoji: string, dataFile: string];
   /** Products by section name, in display order. */
   sections: Record<string, SampleProduct[]>;

@@ -103,6 +103,21 @@ it('pages through the matches of several shards without repeats or gaps', async 
   expect(items.map(({ id }) => id).sort()).toEqual(products.map(({ id }) => id).sort());
 });
 
+it('finds a product in a shard that was added after the store was approved', async () => {
+  const { id: storeId } = await createStore(backend);
+  const products = range(40).map(() => buildProduct(storeId, { name: 'x'.repeat(75) }));
+  await createCatalogue(backend, storeId, [], products);
+  await createProduct(backend, storeId, { name: 'Fish amok' });
+  expect(await searchNames(backend, userId, 'amok')).toEqual(['Fish amok']);
+});
+
+it('keeps the names of a pending store out of the shared digests', async () => {
+  const store = await createStore(backend, { approvalStatus: 'pending' });
+  await createProduct(backend, store.id);
+  const digests = await backend.context.firestore.collection('productNameDigests').get();
+  expect(digests.size).toBe(0);
+});
+
 it.each([
   [{ query: 'a' }, 'text_too_short'],
   [{ query: '\u0301\u0301' }, 'required'],
