@@ -75,6 +75,19 @@ it('performs one status action for a double tap', async () => {
   expect(screen.getByTestId('job-status-arrived')).toBeOnTheScreen();
 });
 
+it('returns the driver to idle after a release', async () => {
+  const driverId = await fixtures.createDriver();
+  const { orderId } = await fixtures.requestRide();
+  await advanceOrder(backend, orderId, 'driver_assigned');
+  await renderApp(driverId);
+
+  await pressWhenEnabled('job-release');
+  await pressWhenEnabled('confirmation-confirm');
+
+  await screen.findByTestId('driver-idle');
+  expect((await readOrder(backend, orderId)).driverId).toBeNull();
+});
+
 it('keeps the driver offline and explains a denied location permission', async () => {
   const driverId = await fixtures.createDriver(0, { online: false });
   const { locationService } = await renderApp(driverId);

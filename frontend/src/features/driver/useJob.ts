@@ -5,7 +5,7 @@ import { projectOrder, useActionQueue, type ProjectedOrder } from '../../service
 import { useLiveDocument } from '../../services/liveData';
 
 export interface Job extends ProjectedOrder {
-  /** True while a release is queued. */
+  /** True from a release until the listener loses access to the order. */
   isReleased: boolean;
 }
 
@@ -19,13 +19,12 @@ export function useJob({ activeOrderId }: DriverState) {
 
   const query = useLiveDocument('orders', orderId);
   const actions = useActionQueue((state) => state.actions);
-  const job: Job | null = query.data
-    ? {
-        ...projectOrder(query.data, 'driver', actions),
-        isReleased: actions.some(
-          (queued) => queued.orderId === orderId && queued.action === 'release',
-        ),
-      }
+  const order = query.data && projectOrder(query.data, 'driver', actions);
+  const hasQueuedRelease = actions.some(
+    (queued) => queued.orderId === orderId && queued.action === 'release',
+  );
+  const job: Job | null = order
+    ? { ...order, isReleased: hasQueuedRelease || order.status === 'requested' }
     : null;
   return { job, query, dismissJob: () => setOrderId(null) };
 }
