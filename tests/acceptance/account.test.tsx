@@ -114,6 +114,7 @@ it('warns about an unsent action before sign-out', async () => {
   await press('sign-out');
 
   expect(await screen.findByText(/has not been sent yet/)).toBeOnTheScreen();
+  await press('confirmation-cancel');
 });
 
 it('takes an online driver offline on sign-out', async () => {
