@@ -320,7 +320,7 @@ describe('checkout', () => {
     async function interruptSubmission(fixture: ShoppingFixture) {
       const app = await fillCart(fixture);
       await openCheckout();
-      const { callOperation } = app.backend;
+      const callOperation = app.backend.callOperation.bind(app.backend);
       const spy = jest.spyOn(app.backend, 'callOperation');
       spy.mockImplementation((name, input) =>
         name === 'createDeliveryOrder'

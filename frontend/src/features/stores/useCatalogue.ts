@@ -1,28 +1,23 @@
-import { MAX_SECTION_COUNT, type Store } from '@super-delivery/domain';
+import type { Store } from '@super-delivery/domain';
 import { useMemo } from 'react';
 
+import {
+  describeProductPageQuery,
+  describeSectionQuery,
+  describeWholeCatalogueQuery,
+  MAX_WHOLE_CATALOGUE_SIZE,
+} from './catalogueQueries';
 import { createProductRows, createSectionRows } from './catalogueRows';
 import { useLiveDocuments } from '../../services/liveData';
 import { useDocumentPages } from '../../services/pagedData';
-
-// Opening a store reads at most 1 store + 100 sections + 51 products + one page of 30.
-const MAX_WHOLE_CATALOGUE_SIZE = 50;
-const PAGE_SIZE = 30;
 
 /**
  * A small catalogue is loaded whole and live, as one list with section headings. A large one is
  * paged, and lists only the section `sectionId`, which defaults to the first.
  */
 export function useCatalogue({ id: storeId, category }: Store, sectionId: string | null) {
-  const sectionsQuery = useLiveDocuments('sections', {
-    where: [['storeId', '==', storeId]],
-    orderBy: ['sort', 'asc'],
-    limit: MAX_SECTION_COUNT,
-  });
-  const productsQuery = useLiveDocuments('products', {
-    where: [['storeId', '==', storeId]],
-    limit: MAX_WHOLE_CATALOGUE_SIZE + 1,
-  });
+  const sectionsQuery = useLiveDocuments('sections', describeSectionQuery(storeId));
+  const productsQuery = useLiveDocuments('products', describeWholeCatalogueQuery(storeId));
   const allSections = sectionsQuery.data;
   const products = productsQuery.data;
   const isPaged = products !== undefined && products.length > MAX_WHOLE_CATALOGUE_SIZE;
@@ -33,16 +28,7 @@ export function useCatalogue({ id: storeId, category }: Store, sectionId: string
   const selectedSection = sections.find(({ id }) => id === sectionId) ?? sections[0];
   const pagesQuery = useDocumentPages(
     'products',
-    isPaged && selectedSection
-      ? {
-          where: [
-            ['storeId', '==', storeId],
-            ['sectionId', '==', selectedSection.id],
-          ],
-          orderBy: ['sort', 'asc'],
-          limit: PAGE_SIZE,
-        }
-      : null,
+    isPaged && selectedSection ? describeProductPageQuery(storeId, selectedSection.id) : null,
   );
 
   const pagedProducts = pagesQuery.data;
