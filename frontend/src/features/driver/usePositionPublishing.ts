@@ -1,8 +1,8 @@
 import { IDLE_POSITION_INTERVAL_MS, JOB_POSITION_INTERVAL_MS } from '@super-delivery/domain';
 import { useEffect, useRef } from 'react';
 
-import { useLocationPermission } from './useLocationPermission';
 import { createPositionPublisher, type PositionPublisher } from './positionPublisher';
+import { useLocationPermission } from './useLocationPermission';
 import { i18n } from '../../i18n';
 import { checkConnectivity, isNetworkError, requireOnline } from '../../services/connectivity';
 import { useServices } from '../../services/ServicesContext';
