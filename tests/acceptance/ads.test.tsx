@@ -57,7 +57,7 @@ it('acceptance check 10: a sold ad shows "Sold" on browse and is hidden after 7 
 
   await postAdWithTwoPhotos('Leather sofa');
   expect(screen.getByText('1 / 2')).toBeOnTheScreen();
-  fireEvent.press(screen.getByTestId('mark-sold'));
+  await pressWhenEnabled('mark-sold');
   await screen.findByTestId('relist-ad');
   fireEvent.press(screen.getByTestId('back'));
 
