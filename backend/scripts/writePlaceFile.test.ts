@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { writePlaceFile } from './writePlaceFile';
-import type { PlaceIndex } from '../src/places/placeIndex';
+import type { Place } from '../src/places/placeIndex';
 
 const CAFE = { id: 'cafe', kind: 'cafe', nameEn: 'Test Café', lat: 11.5505, lng: 104.9246 };
 
@@ -15,15 +15,15 @@ beforeEach(async () => {
 });
 afterEach(() => rm(directory, { recursive: true }));
 
-async function buildFromText(text: string): Promise<PlaceIndex> {
+async function buildFromText(text: string): Promise<Place[]> {
   const inputPath = path.join(directory, 'input.json');
   await writeFile(inputPath, text);
   await writePlaceFile(getOutputPath(), inputPath);
-  return JSON.parse(await readFile(getOutputPath(), 'utf8')) as PlaceIndex;
+  return JSON.parse(await readFile(getOutputPath(), 'utf8')) as Place[];
 }
 
 const buildFromRows = (rows: unknown) => buildFromText(JSON.stringify(rows));
-const filterByName = (places: PlaceIndex, name: string) =>
+const filterByName = (places: Place[], name: string) =>
   places.filter(({ names }) => names.en === name);
 
 describe('writePlaceFile', () => {

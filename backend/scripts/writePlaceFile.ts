@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 import { readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { buildPlaceIndex } from './places/buildPlaceIndex';
+import { buildPlaceList } from './places/buildPlaceList';
 import { PROJECT_LIST_PATH, readPlaceRows, readTownRows } from './places/placeRows';
 
 const ROOT_DIRECTORY = path.join(__dirname, '../..');
@@ -40,6 +40,6 @@ export async function writePlaceFile(
 
   const lists = await Promise.all([...listPaths.map(readPlaceRows), readTownRows()]);
   await rm(hashPath, { force: true });
-  await writeFile(outputPath, JSON.stringify(buildPlaceIndex(lists)));
+  await writeFile(outputPath, JSON.stringify(buildPlaceList(lists)));
   await writeFile(hashPath, inputHash);
 }

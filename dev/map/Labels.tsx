@@ -17,6 +17,7 @@ const NON_LANDMARK_KINDS = ['province', 'district', 'commune', 'neighborhood', '
 interface Label extends Coordinates {
   text: string;
   minZoom: number;
+  maxZoom?: number;
   color: string;
   hasDot?: boolean;
 }
@@ -50,6 +51,7 @@ const LABELS: Label[] = [
       lat,
       lng,
       minZoom: 0,
+      maxZoom: 11,
       color: MAP_COLORS.label,
       hasDot: true,
     })),
@@ -76,7 +78,8 @@ export function Labels({ zoom, size, locate, markerPositions }: LabelsProps) {
     const overlaps = occupiedBoxes.some(
       (box) => Math.abs(box.x - x) < (box.width + width) / 2 && Math.abs(box.y - y) < LABEL_HEIGHT,
     );
-    if (zoom < label.minZoom || !isInView || overlaps) continue;
+    const isInZoomRange = zoom >= label.minZoom && zoom < (label.maxZoom ?? Infinity);
+    if (!isInZoomRange || !isInView || overlaps) continue;
     occupiedBoxes.push({ x, y, width });
     visibleLabels.push({ ...label, x, y });
   }

@@ -6,10 +6,10 @@ import {
 } from '@super-delivery/domain';
 import fc from 'fast-check';
 
-import type { PlaceIndex } from './placeIndex';
+import { createPlaceIndex, type PlaceIndex } from './placeIndex';
 import { describePosition } from './reverseGeocode';
 import { findPlaces } from './searchPlaces';
-import { buildPlaceIndex } from '../../scripts/places/buildPlaceIndex';
+import { buildPlaceList } from '../../scripts/places/buildPlaceList';
 import { PROJECT_LIST_PATH, readPlaceRows, readTownRows } from '../../scripts/places/placeRows';
 
 const BKK_1 = { lat: 11.5519, lng: 104.9235 };
@@ -17,7 +17,9 @@ const SIEM_REAP = { lat: 13.36, lng: 103.86 };
 
 let places: PlaceIndex;
 beforeAll(async () => {
-  places = buildPlaceIndex([await readPlaceRows(PROJECT_LIST_PATH), await readTownRows()]);
+  places = createPlaceIndex(
+    buildPlaceList([await readPlaceRows(PROJECT_LIST_PATH), await readTownRows()]),
+  );
 });
 
 function searchNames(query: string, near: Coordinates = BKK_1, language: Language = 'en') {

@@ -1,10 +1,10 @@
 import type { Coordinates } from '@super-delivery/domain';
 
-const METERS_PER_LATITUDE_DEGREE = 111_195;
+export const METERS_PER_LATITUDE_DEGREE = 111_195;
 /** At 12.3° N, the middle of Cambodia. The error is at most 1% at its borders. */
 const METERS_PER_LONGITUDE_DEGREE = 108_640;
 
-/** A planar distance, cheap enough to calculate for every place on each request. */
+/** A planar distance, cheap enough to calculate for thousands of places on each request. */
 export function estimateMeters(from: Coordinates, to: Coordinates): number {
   const northMeters = (to.lat - from.lat) * METERS_PER_LATITUDE_DEGREE;
   const eastMeters = (to.lng - from.lng) * METERS_PER_LONGITUDE_DEGREE;

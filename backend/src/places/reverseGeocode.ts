@@ -11,6 +11,7 @@ import {
   formatNames,
   getEnclosingPlaces,
   getPlaces,
+  listLatitudeBand,
   loadPlaceIndex,
   type Place,
   type PlaceIndex,
@@ -29,8 +30,8 @@ const WORDS: Record<Language, { near: string; country: string }> = {
   km: { near: 'ជិត', country: 'កម្ពុជា' },
 };
 
-function findLandmark(places: PlaceIndex, position: Coordinates): Place | undefined {
-  const candidates = places.filter(
+function findLandmark(placeIndex: PlaceIndex, position: Coordinates): Place | undefined {
+  const candidates = listLatitudeBand(placeIndex, position, MAX_LANDMARK_METERS).filter(
     (place) =>
       estimateMeters(position, place) <= MAX_LANDMARK_METERS &&
       ['point', 'street'].includes(getPlaceGroup(place.kind)),
@@ -42,23 +43,24 @@ function findLandmark(places: PlaceIndex, position: Coordinates): Place | undefi
 }
 
 /** The list has no boundaries, so a position takes the area and the city of the nearest place. */
-function findEnclosingPlaces(places: PlaceIndex, position: Coordinates): Place[] {
+function findEnclosingPlaces(placeIndex: PlaceIndex, position: Coordinates): Place[] {
+  const band = listLatitudeBand(placeIndex, position, MAX_AREA_METERS);
   const nearby =
-    findNearest(places, position, MAX_AREA_METERS, ({ areaIndex }) => areaIndex !== null) ??
-    findNearest(places, position, MAX_AREA_METERS, ({ kind }) => kind !== 'province');
-  if (nearby) return getEnclosingPlaces(places, nearby);
-  const distant = findNearest(places, position, MAX_PROVINCE_METERS);
-  return getPlaces(places, [distant?.provinceIndex ?? null]);
+    findNearest(band, position, MAX_AREA_METERS, ({ areaIndex }) => areaIndex !== null) ??
+    findNearest(band, position, MAX_AREA_METERS, ({ kind }) => kind !== 'province');
+  if (nearby) return getEnclosingPlaces(placeIndex, nearby);
+  const distant = findNearest(placeIndex.places, position, MAX_PROVINCE_METERS);
+  return getPlaces(placeIndex, [distant?.provinceIndex ?? null]);
 }
 
 export function describePosition(
-  places: PlaceIndex,
+  placeIndex: PlaceIndex,
   { position, language }: ParsedInput<'reverseGeocode'>,
 ): OperationOutput<'reverseGeocode'> {
   const { near, country } = WORDS[language];
-  const enclosingPlaces = findEnclosingPlaces(places, position);
+  const enclosingPlaces = findEnclosingPlaces(placeIndex, position);
   const areaText = formatNames(enclosingPlaces, language);
-  const landmark = findLandmark(places, position);
+  const landmark = findLandmark(placeIndex, position);
   const text = landmark
     ? `${near} ${formatNames([landmark, ...enclosingPlaces], language)}`
     : areaText;

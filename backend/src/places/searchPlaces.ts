@@ -4,17 +4,19 @@ import {
   type ParsedInput,
   type PlaceResult,
 } from '@super-delivery/domain';
-import { uniqBy } from 'es-toolkit';
+import { union, uniqBy } from 'es-toolkit';
 
 import {
   formatNames,
   getEnclosingPlaces,
+  getPlaces,
   loadPlaceIndex,
   type Place,
   type PlaceIndex,
 } from './placeIndex';
 import { estimateMeters } from './proximity';
 import { createPhoneticKey, createSearchKey } from './searchKeys';
+import { findMatchingRows } from './textColumn';
 import { defineOperation } from '../core/operation';
 
 const MATCH_SCORES = {
@@ -36,8 +38,14 @@ const MAX_CANDIDATE_COUNT = 2 * MAX_PLACE_RESULT_COUNT;
 
 type SearchInput = ParsedInput<'searchPlaces'>;
 
+function createWordTest(word: string): (place: Place) => boolean {
+  // A search key has only letters and digits, so `word` needs no escaping.
+  const pattern = new RegExp(`[| ]${word}`);
+  return ({ searchKeys }) => pattern.test(searchKeys);
+}
+
 /** Returns a function that scores how well a place matches `key`; 0 is no match. */
-function createMatcher(places: PlaceIndex, key: string): (place: Place) => number {
+function createMatcher(placeIndex: PlaceIndex, key: string): (place: Place) => number {
   const [wholeName, nameStart, wordStart] = [`|${key}|`, `|${key}`, ` ${key}`];
   // Khmer has no spaces between words, so any substring may start one.
   const substringScore = containsKhmer(key) ? MATCH_SCORES.wordStart : MATCH_SCORES.substring;
@@ -47,16 +55,14 @@ function createMatcher(places: PlaceIndex, key: string): (place: Place) => numbe
   const [phoneticWords, phoneticStart] = [`|${phoneticKey}|`, `|${phoneticKey}`];
   const [firstWord = '', ...otherWords] = key.split(' ');
 
-  const hasWord = ({ searchKeys }: Place, word: string) =>
-    searchKeys.includes(`|${word}`) || searchKeys.includes(` ${word}`);
+  const hasLeadingWord = createWordTest(firstWord);
+  const otherWordTests = otherWords.map(createWordTest);
   /** Matches words in any sequence. Those after the first can name the area or the city. */
   const hasAllWords = (place: Place) =>
     otherWords.length > 0 &&
-    hasWord(place, firstWord) &&
-    otherWords.every(
-      (word) =>
-        hasWord(place, word) ||
-        getEnclosingPlaces(places, place).some((enclosing) => hasWord(enclosing, word)),
+    hasLeadingWord(place) &&
+    otherWordTests.every(
+      (hasWord) => hasWord(place) || getEnclosingPlaces(placeIndex, place).some(hasWord),
     );
 
   return (place) => {
@@ -75,10 +81,24 @@ function createMatcher(places: PlaceIndex, key: string): (place: Place) => numbe
   };
 }
 
-function rankPlaces(places: PlaceIndex, key: string, near: SearchInput['near']): Place[] {
-  const scoreMatch = createMatcher(places, key);
+/** Every match contains the first word of `key`, or has a word that starts with its sound. */
+function listCandidates(placeIndex: PlaceIndex, key: string): Place[] {
+  const [firstWord = key] = key.split(' ');
+  const phoneticKey = createPhoneticKey(key);
+  const phoneticRows =
+    phoneticKey.length >= MIN_PHONETIC_WORDS_LENGTH
+      ? findMatchingRows(placeIndex.phoneticKeys, `|${phoneticKey}`)
+      : [];
+  return getPlaces(
+    placeIndex,
+    union(findMatchingRows(placeIndex.searchKeys, firstWord), phoneticRows),
+  );
+}
+
+function rankPlaces(placeIndex: PlaceIndex, key: string, near: SearchInput['near']): Place[] {
+  const scoreMatch = createMatcher(placeIndex, key);
   const best: { place: Place; score: number }[] = [];
-  for (const place of places) {
+  for (const place of listCandidates(placeIndex, key)) {
     // The centre of a province is not a destination. Its capital has its name as an alias.
     const matchScore = place.kind === 'province' ? 0 : scoreMatch(place);
     if (matchScore === 0) continue;
@@ -92,18 +112,18 @@ function rankPlaces(places: PlaceIndex, key: string, near: SearchInput['near']):
 }
 
 export function findPlaces(
-  places: PlaceIndex,
+  placeIndex: PlaceIndex,
   { query, near, language }: SearchInput,
 ): PlaceResult[] {
   const key = createSearchKey(query);
   if (key === '') return [];
-  let matches = rankPlaces(places, key, near);
+  let matches = rankPlaces(placeIndex, key, near);
   // The list has no house numbers, so "House 12, St 302" falls back to its street.
   const streetKey = /street \d+/.exec(key)?.[0];
-  if (matches.length === 0 && streetKey) matches = rankPlaces(places, streetKey, near);
+  if (matches.length === 0 && streetKey) matches = rankPlaces(placeIndex, streetKey, near);
 
   const results = matches.map((place) => {
-    const enclosingPlaces = getEnclosingPlaces(places, place);
+    const enclosingPlaces = getEnclosingPlaces(placeIndex, place);
     return {
       kind: place.kind,
       name: place.names[language],

@@ -118,7 +118,7 @@ function findProvince(entry: Entry): Entry | undefined {
 }
 
 /** `lists` are in order of precedence, and the first is the project's own. */
-export function buildPlaceIndex(lists: PlaceRow[][]): Place[] {
+export function buildPlaceList(lists: PlaceRow[][]): Place[] {
   const entries = mergeLists(lists);
   const areas = entries.filter(({ group }) => group === 'area');
   const cities = entries.filter(({ group }) => group === 'city');
