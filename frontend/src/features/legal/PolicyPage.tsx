@@ -1,18 +1,20 @@
-import { formatPhoneNumber } from '@super-delivery/domain';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import {
   AppText,
   Card,
+  CardGroup,
   Column,
   IllustrationTile,
-  Notice,
+  ListRow,
   Row,
   ScreenHeader,
   ScrollScreen,
 } from '../../components';
 import { formatDate } from '../../i18n/format';
 import { useSettings } from '../../services/settings';
+import { SupportRow } from '../account/SupportRow';
 
 /** Change a date together with its text in i18n/{en,km}/legal.ts. */
 const POLICIES = {
@@ -24,6 +26,7 @@ export function PolicyPage({ page }: { page: keyof typeof POLICIES }) {
   const { t } = useTranslation();
   const { supportPhone } = useSettings();
   const { illustration, updatedAt } = POLICIES[page];
+  const otherPage = page === 'terms' ? 'privacy' : 'terms';
   const sections: Record<string, { title: string; body: string }> = t(`legal.${page}.sections`, {
     returnObjects: true,
   });
@@ -56,13 +59,14 @@ export function PolicyPage({ page }: { page: keyof typeof POLICIES }) {
           ))}
         </Column>
       ))}
-      {supportPhone && (
-        <Notice
-          tone="success"
-          icon="call"
-          message={t('legal.contact', { phone: formatPhoneNumber(supportPhone) })}
+      <CardGroup>
+        {supportPhone && <SupportRow phone={supportPhone} />}
+        <ListRow
+          icon="document-text-outline"
+          title={t(`legal.${otherPage}.title`)}
+          onPress={() => router.replace(`/legal/${otherPage}`)}
         />
-      )}
+      </CardGroup>
     </ScrollScreen>
   );
 }

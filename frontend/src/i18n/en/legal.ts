@@ -3,7 +3,6 @@
 export const legal = {
   summaryTitle: 'In short',
   updated: 'Updated {{date}}',
-  contact: 'Questions? Call our support team on {{phone}}.',
   terms: {
     title: 'Terms of Use',
     summary:

@@ -4,7 +4,6 @@ import type { Translation } from '../types';
 export const legal: Translation<typeof english> = {
   summaryTitle: 'សេចក្ដីសង្ខេប',
   updated: 'កែចុងក្រោយ {{date}}',
-  contact: 'មានសំណួរ? សូមហៅទៅផ្នែកជំនួយ តាមលេខ {{phone}}។',
   terms: {
     title: 'លក្ខខណ្ឌប្រើប្រាស់',
     summary:
