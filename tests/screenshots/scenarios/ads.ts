@@ -5,6 +5,7 @@ import { createAd } from '../../../dev/seed/ads';
 import { TEST_LOGINS } from '../../../dev/testLogins';
 import { failOperation, findByTestId, holdOperation, navigateTo } from '../../support/browser';
 import { pickLibraryPhotos } from '../../support/photoPicker';
+import { createCaptureWhen } from '../captureWhen';
 import type { ScenarioTools } from '../scenario';
 
 async function click(page: Page, ...testIds: string[]) {
@@ -13,10 +14,7 @@ async function click(page: Page, ...testIds: string[]) {
 
 export async function captureBrowsing({ openApp, capture }: ScenarioTools) {
   const page = await openApp(TEST_LOGINS.customer.id);
-  const captureWhen = async (testId: string, name: string) => {
-    await findByTestId(page, testId).waitFor();
-    await capture(page, name);
-  };
+  const captureWhen = createCaptureWhen(page, capture);
 
   const releaseBrowsing = await holdOperation(page, 'browseAds');
   await click(page, 'tab-ads');
@@ -73,10 +71,7 @@ export async function capturePosting({ backend, openApp, capture }: ScenarioTool
   await createAddress(backend, user.id);
   await createAd(backend, user.id, { state: 'removed', removedBy: 'admin' });
   const page = await openApp(user.id);
-  const captureWhen = async (testId: string | RegExp, name: string) => {
-    await findByTestId(page, testId).waitFor();
-    await capture(page, name);
-  };
+  const captureWhen = createCaptureWhen(page, capture);
 
   await navigateTo(page, '/my-ads');
   await captureWhen('my-ads-empty', 'my-ads-empty');

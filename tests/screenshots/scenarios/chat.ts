@@ -1,6 +1,7 @@
 import { TEST_LOGINS } from '../../../dev/testLogins';
 import { createParticipants } from '../../support/adFixtures';
 import { failOperation, findByTestId, navigateTo } from '../../support/browser';
+import { createCaptureWhen } from '../captureWhen';
 import type { ScenarioTools } from '../scenario';
 
 export async function captureInbox({ openApp, capture }: ScenarioTools) {
@@ -16,10 +17,7 @@ export async function captureInbox({ openApp, capture }: ScenarioTools) {
 export async function captureConversation({ backend, openApp, capture }: ScenarioTools) {
   const { buyer, seller, ad, chatPath, sendMessage } = await createParticipants(backend);
   const page = await openApp(buyer.id);
-  const captureWhen = async (testId: string, name: string) => {
-    await findByTestId(page, testId).waitFor();
-    await capture(page, name);
-  };
+  const captureWhen = createCaptureWhen(page, capture);
   const sendText = async (text: string) => {
     await findByTestId(page, 'message-input').fill(text);
     await findByTestId(page, 'send-message').click();
