@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
 import { MAX_REPORTS_PER_DAY } from '@super-delivery/domain';
-import { range } from 'es-toolkit';
 
 import { createUser } from '../../../dev/seed/accounts';
 import { sendMessageAs } from '../../../dev/seed/ads';
@@ -89,7 +88,7 @@ describe('createReport', () => {
 
   it('refuses a report past MAX_REPORTS_PER_DAY', async () => {
     const { reporter, ad } = await createReportedAd(backend);
-    for (const _ of range(MAX_REPORTS_PER_DAY - 1)) await reportAd(reporter.id, ad.id);
+    for (let count = 1; count < MAX_REPORTS_PER_DAY; count++) await reportAd(reporter.id, ad.id);
 
     await expect(reportAd(reporter.id, ad.id)).rejects.toMatchObject({
       errorReason: 'rate_limited',

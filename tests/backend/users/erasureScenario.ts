@@ -74,7 +74,12 @@ async function openStore(backend: LocalBackend, merchant: User, photoUrl: string
   };
 }
 
-async function useClassifieds(backend: LocalBackend, customer: User, peer: User, photoUrl: string) {
+async function createAdsAndChats(
+  backend: LocalBackend,
+  customer: User,
+  peer: User,
+  photoUrl: string,
+) {
   const postAd = (ownerId: string, text: string, photos: string[]) =>
     backend.call(ownerId, 'saveAd', {
       requestId: randomUUID(),
@@ -174,7 +179,7 @@ export async function createErasureScenario(backend: LocalBackend) {
   const received = await backend.call(peer.id, 'createExpressOrder', receivedInput);
   await advanceOrder(backend, received.orderId, 'delivered');
 
-  await useClassifieds(backend, customer, peer, members.customer.photoUrls[1]);
+  await createAdsAndChats(backend, customer, peer, members.customer.photoUrls[1]);
 
   const describeMember = (role: Role, latitude: number) => {
     const { user, photoUrls } = members[role];

@@ -1,8 +1,8 @@
 import { formatPhoneNumber } from '@super-delivery/domain';
 import { useTranslation } from 'react-i18next';
 
-import { callPhone } from '../../services/dialer';
 import { ListRow } from '../../components';
+import { callPhone } from '../../services/dialer';
 
 export function SupportRow({ phone }: { phone: string }) {
   const { t } = useTranslation();
