@@ -1,6 +1,7 @@
 import path from 'node:path';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { answerConfirmation } from '@super-delivery/frontend/src/services/confirmation';
 import type { MapViewProps } from '@super-delivery/frontend/src/services/map';
 import {
   ServicesContext,
@@ -39,6 +40,7 @@ export async function closeApp(): Promise<void> {
   cleanup();
   await Promise.all(clients.splice(0).map((client) => client.close()));
   dismissToast();
+  answerConfirmation(false);
   onlineManager.setOnline(true);
 }
 
