@@ -1,9 +1,9 @@
-import { configureFonts, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, MD3LightTheme } from 'react-native-paper';
 
 import { colors } from './tokens';
 import { fontFamilies } from './typography';
 
-export const paperTheme: MD3Theme = {
+export const paperTheme = {
   ...MD3LightTheme,
   fonts: configureFonts({ config: { fontFamily: fontFamilies.regular, letterSpacing: 0 } }),
   colors: {
