@@ -14,7 +14,7 @@ import { getCollection } from '../core/collections';
 import type { BackendContext } from '../core/context';
 
 /** Small steps keep the first non-empty one from reading a whole district. */
-const SEARCH_RADII_METERS = [300, 600, 1000, 1600, 2400, 3500, DISPATCH_RADIUS_METERS];
+const SEARCH_RADII_METERS = [600, 1200, 2200, 3500, DISPATCH_RADIUS_METERS];
 const MAX_DRIVERS_PER_STEP = 200;
 /** Slightly below the true value, so that a bounding box contains its whole circle. */
 const METERS_PER_DEGREE = 111_000;
