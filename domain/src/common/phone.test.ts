@@ -1,4 +1,7 @@
+import libraryMetadata from 'libphonenumber-js/metadata.max.json';
+
 import { formatPhoneNumber, parseMobileNumber, parsePhoneNumber } from './phone';
+import cambodianMetadata from './phoneMetadata.json';
 
 it.each([
   '012 345 678',
@@ -33,4 +36,9 @@ it('accepts a landline as a phone number', () => {
 
 it('formats a number in the national style', () => {
   expect(formatPhoneNumber('+85512345678')).toBe('012 345 678');
+});
+
+// After an upgrade of libphonenumber-js, copy its new entry into phoneMetadata.json.
+it("has the installed library's metadata for Cambodia", () => {
+  expect(cambodianMetadata.countries.KH).toEqual(libraryMetadata.countries.KH);
 });

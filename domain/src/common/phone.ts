@@ -1,19 +1,27 @@
-import { parsePhoneNumberFromString, type PhoneNumber } from 'libphonenumber-js/max';
+import {
+  parsePhoneNumberFromString,
+  type MetadataJson,
+  type PhoneNumber,
+} from 'libphonenumber-js/core';
 
 import type { ParseResult } from '../errors';
+import cambodianMetadata from './phoneMetadata.json';
 import { normalizeNumericInput } from './text';
+
+/** Cambodia's entry of the library's `max` metadata. The other countries would add 170 KB to the app. */
+const metadata = cambodianMetadata as MetadataJson;
 
 function parseCambodianNumber(input: string): ParseResult<PhoneNumber> {
   // Cambodia's own international prefixes are 001 and 007, so libphonenumber does not read 00 as +.
-  const text = normalizeNumericInput(input).replace(/^00/, '+');
+  const text = normalizeNumericInput(input).replace(/[()]/g, '').replace(/^00/, '+');
   if (text === '') return { ok: false, errorReason: 'required' };
-  const phoneNumber = parsePhoneNumberFromString(text.replace(/^\((\+\d+)\)/, '$1'), {
-    defaultCountry: 'KH',
-    extract: false,
-  });
-  if (phoneNumber && phoneNumber.countryCallingCode !== '855') {
+  if (/^\+(?!855)\d{3}/.test(text.replace(/[.-]/g, '')))
     return { ok: false, errorReason: 'phone_not_cambodian' };
-  }
+  const phoneNumber = parsePhoneNumberFromString(
+    text,
+    { defaultCountry: 'KH', extract: false },
+    metadata,
+  );
   if (!phoneNumber?.isValid()) return { ok: false, errorReason: 'phone_invalid' };
   return { ok: true, value: phoneNumber };
 }
@@ -34,5 +42,5 @@ export function parseMobileNumber(input: string): ParseResult<string> {
 
 /** Formats an E.164 number in the national style, for example `012 345 678`. */
 export function formatPhoneNumber(e164: string): string {
-  return parsePhoneNumberFromString(e164)?.formatNational() ?? e164;
+  return parsePhoneNumberFromString(e164, metadata)?.formatNational() ?? e164;
 }

@@ -5,29 +5,47 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   Easing,
-  useAnimatedProps,
+  useAnimatedStyle,
   useSharedValue,
   withTiming,
+  type SharedValue,
 } from 'react-native-reanimated';
-import Svg, { Circle } from 'react-native-svg';
 
 import { AppText } from '../../components';
 import { useServerTime } from '../../services/serverClock';
 import { colors } from '../../theme';
 
-const AnimatedCircle = Animated.createAnimatedComponent(Circle);
-
 const SIZE = 68;
 const STROKE_WIDTH = 6;
-const RING = {
-  cx: SIZE / 2,
-  cy: SIZE / 2,
-  r: (SIZE - STROKE_WIDTH) / 2,
-  strokeWidth: STROKE_WIDTH,
-  fill: 'none',
-};
-const CIRCUMFERENCE = 2 * Math.PI * RING.r;
 const URGENT_SECONDS = 10;
+/** A circle's top and right borders form a half ring that ends this far clockwise from the top. */
+const ARC_END_DEGREES = 135;
+
+interface HalfRingProps {
+  side: 'left' | 'right';
+  fraction: SharedValue<number>;
+  color: string;
+}
+
+/** Shows one side of an arc that runs clockwise from the top through `fraction` of the circle. */
+function HalfRing({ side, fraction, color }: HalfRingProps) {
+  const startDegrees = side === 'right' ? 0 : 180;
+  const rotation = useAnimatedStyle(() => {
+    const endDegrees = Math.min(Math.max(fraction.get() * 360, startDegrees), startDegrees + 180);
+    return { transform: [{ rotate: `${endDegrees - ARC_END_DEGREES}deg` }] };
+  });
+  return (
+    <View style={[styles.half, { [side]: 0 }]}>
+      <Animated.View
+        style={[
+          styles.ring,
+          { [side]: 0, borderTopColor: color, borderRightColor: color },
+          rotation,
+        ]}
+      />
+    </View>
+  );
+}
 
 /** Counts down to `expiresAt` on the server's clock, so a wrong phone clock has no effect. */
 export function OfferCountdown({ expiresAt }: { expiresAt: number }) {
@@ -41,9 +59,7 @@ export function OfferCountdown({ expiresAt }: { expiresAt: number }) {
     const nextFraction = Math.max(0, remainingMs - SECOND_MS) / OFFER_TIMEOUT_MS;
     remainingFraction.set(withTiming(nextFraction, { duration: SECOND_MS, easing: Easing.linear }));
   }, [remainingFraction, remainingMs]);
-  const animatedProps = useAnimatedProps(() => ({
-    strokeDashoffset: CIRCUMFERENCE * (1 - remainingFraction.get()),
-  }));
+  const color = seconds <= URGENT_SECONDS ? colors.favouriteIcon : colors.highlight;
 
   return (
     <View
@@ -53,18 +69,9 @@ export function OfferCountdown({ expiresAt }: { expiresAt: number }) {
       style={styles.container}
       testID="offer-countdown"
     >
-      <View style={styles.ring}>
-        <Svg width={SIZE} height={SIZE}>
-          <Circle {...RING} stroke={colors.outline} />
-          <AnimatedCircle
-            {...RING}
-            stroke={seconds <= URGENT_SECONDS ? colors.favouriteIcon : colors.highlight}
-            strokeLinecap="round"
-            strokeDasharray={CIRCUMFERENCE}
-            animatedProps={animatedProps}
-          />
-        </Svg>
-      </View>
+      <View style={[styles.ring, styles.track]} />
+      <HalfRing side="right" fraction={remainingFraction} color={color} />
+      <HalfRing side="left" fraction={remainingFraction} color={color} />
       <AppText variant="amount" maxFontSizeMultiplier={1}>
         {seconds}
       </AppText>
@@ -74,5 +81,14 @@ export function OfferCountdown({ expiresAt }: { expiresAt: number }) {
 
 const styles = StyleSheet.create({
   container: { width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center' },
-  ring: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
+  half: { position: 'absolute', width: SIZE / 2, height: SIZE, overflow: 'hidden' },
+  ring: {
+    position: 'absolute',
+    width: SIZE,
+    height: SIZE,
+    borderRadius: SIZE / 2,
+    borderWidth: STROKE_WIDTH,
+    borderColor: colors.transparent,
+  },
+  track: { borderColor: colors.outline },
 });
