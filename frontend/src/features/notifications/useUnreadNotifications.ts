@@ -7,6 +7,8 @@ import { useCurrentUser } from '../../services/session';
 
 /** The badge shows "9+" above nine. */
 const MAX_UNREAD_COUNT = 10;
+/** Lets the list start its refetch first, so that it still shows which ones are new. */
+const MARK_READ_DELAY_MS = 300;
 
 export function useUnreadNotifications(): Notification[] | undefined {
   const user = useCurrentUser();
@@ -37,6 +39,8 @@ export function useMarkNotificationsRead(isEnabled: boolean): void {
   const unreadNotifications = useUnreadNotifications();
   const { mutate } = useMarkReadMutation();
   useEffect(() => {
-    if (isEnabled && unreadNotifications?.length) mutate(unreadNotifications);
+    if (!isEnabled || !unreadNotifications?.length) return undefined;
+    const timer = setTimeout(() => mutate(unreadNotifications), MARK_READ_DELAY_MS);
+    return () => clearTimeout(timer);
   }, [isEnabled, unreadNotifications, mutate]);
 }
