@@ -31,7 +31,10 @@ function createNativeProject(displayName, { watchPlugins: _watchPlugins, ...pres
 const acceptanceTests = ['<rootDir>/tests/acceptance/**/*.test.tsx'];
 
 module.exports = {
-  testTimeout: 120_000,
+  // With a cold cache, the first screen test also transforms the whole app.
+  testTimeout: 300_000,
+  // Each screen test file leaves the app's modules in memory.
+  workerIdleMemoryLimit: '1.5GB',
   projects: [
     createNodeProject('unit', ['<rootDir>/{domain,backend,dev}/**/*.test.ts']),
     createNativeProject('components', iosPreset, ['<rootDir>/frontend/**/*.test.{ts,tsx}']),

@@ -78,7 +78,7 @@ describe('ride booking', () => {
   it('disables request-ride while offline', async () => {
     const app = await openRideQuote();
 
-    await app.setHasNetwork(false);
+    app.setHasNetwork(false);
 
     await waitFor(() => expect(screen.getByTestId('request-ride')).toBeDisabled());
   });

@@ -1,10 +1,10 @@
+import { getCollection } from '@super-delivery/backend/src/core/collections';
 import type { OrderStatus } from '@super-delivery/domain';
 import type { Browser, Page } from 'playwright-core';
 
 import { findByTestId, launchBrowser, openApp } from './browser';
 import { createLocalBackend } from '../../dev/localBackend';
 import { createDriverState, createUser } from '../../dev/seed/accounts';
-import { getCollection } from '@super-delivery/backend/src/core/collections';
 
 export const JOURNEY_TIMEOUT_MS = 420_000;
 
