@@ -1,5 +1,5 @@
-import type { BackendClient } from '@super-delivery/frontend/src/services/backendClient';
 import { getStatusTime, type Order } from '@super-delivery/domain';
+import type { BackendClient } from '@super-delivery/frontend/src/services/backendClient';
 
 import type { LocalBackend } from '../localBackend';
 

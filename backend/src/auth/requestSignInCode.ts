@@ -11,10 +11,10 @@ import {
 import { Timestamp } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 
-import { definePublicOperation } from '../core/operation';
 import { findUidByPhone } from './findUidByPhone';
 import { getSignInCodeReference, hashSignInCode } from './signInCodes';
 import { checkSignInQuotas } from './signInQuotas';
+import { definePublicOperation } from '../core/operation';
 
 /** Each text fits one SMS, which holds 70 characters in Khmer. */
 const SMS_TEXTS: Record<Language, (code: string) => string> = {

@@ -4,10 +4,10 @@ import {
   SIGN_IN_CODE_LIFETIME_MS,
 } from '@super-delivery/domain';
 
-import type { BackendContext } from '../core/context';
-import { definePublicOperation } from '../core/operation';
 import { findUidByPhone } from './findUidByPhone';
 import { getSignInCodeReference, hashSignInCode } from './signInCodes';
+import type { BackendContext } from '../core/context';
+import { definePublicOperation } from '../core/operation';
 
 const createLockedError = () => new OperationError('sign_in_code_locked', 'no attempts are left');
 

@@ -1,6 +1,6 @@
-import type { Feature } from '../core/feature';
 import { deleteUnreferencedPhotos } from './references';
 import { uploadPhoto } from './uploadPhoto';
+import type { Feature } from '../core/feature';
 
 export const photosFeature: Feature = {
   operations: [uploadPhoto],

@@ -1,14 +1,13 @@
 import { DAY_MS, OperationError } from '@super-delivery/domain';
-import { chunk, difference, uniq } from 'es-toolkit';
+import { difference, uniq } from 'es-toolkit';
 import type { Query, Transaction } from 'firebase-admin/firestore';
 
+import { addPhotoDeletion, getPhotoRecords, toPhotoId } from './photoStorage';
 import type { BackendContext } from '../core/context';
 import { readPages } from '../core/paging';
-import { addPhotoDeletion, getPhotoRecords, toPhotoId } from './photoStorage';
 
 /** Long enough for a draft to keep its photos. */
 const UNREFERENCED_PHOTO_LIFETIME_MS = 7 * DAY_MS;
-const DELETION_BATCH_SIZE = 100;
 
 interface PhotoChange {
   ownerId: string;
@@ -49,25 +48,12 @@ export async function preparePhotoChange(
   };
 }
 
-async function deletePhotoIds(context: BackendContext, photoIds: string[]): Promise<void> {
-  for (const batchIds of chunk(photoIds, DELETION_BATCH_SIZE)) {
+async function deleteMatchingPhotos(context: BackendContext, query: Query): Promise<void> {
+  for await (const page of readPages(query)) {
     const batch = context.firestore.batch();
-    for (const photoId of batchIds) addPhotoDeletion(context, batch, photoId);
+    for (const { id } of page) addPhotoDeletion(context, batch, id);
     await batch.commit();
   }
-}
-
-async function deleteMatchingPhotos(context: BackendContext, query: Query): Promise<void> {
-  for await (const page of readPages(query))
-    await deletePhotoIds(
-      context,
-      page.map(({ id }) => id),
-    );
-}
-
-/** Deletes the photos whatever else refers to them. */
-export function deletePhotos(context: BackendContext, photoUrls: string[]): Promise<void> {
-  return deletePhotoIds(context, photoUrls.map(toPhotoId));
 }
 
 export function deletePhotosOfUser(context: BackendContext, userId: string): Promise<void> {

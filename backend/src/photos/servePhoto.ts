@@ -1,8 +1,8 @@
 import type { Response } from 'express';
 import type { Request } from 'firebase-functions/https';
 
-import type { BackendContext } from '../core/context';
 import { getVariantReference } from './photoStorage';
+import type { BackendContext } from '../core/context';
 
 const MAX_AGE_SECONDS = 365 * 24 * 60 * 60;
 

@@ -1,10 +1,10 @@
 import { HOUR_MS } from '@super-delivery/domain';
 
+import { encodePhoto } from './encodePhoto';
+import { getPhotoRecords, savePhoto, toPhotoUrl } from './photoStorage';
 import { hashWithSecret } from '../core/hashing';
 import { defineOperation } from '../core/operation';
 import { checkQuota, type Quota } from '../core/quota';
-import { encodePhoto } from './encodePhoto';
-import { getPhotoRecords, savePhoto, toPhotoUrl } from './photoStorage';
 
 const PHOTO_QUOTA: Quota = { name: 'photos', limit: 600, windowMs: HOUR_MS };
 const PHOTO_ID_LENGTH = 32;

@@ -1,10 +1,10 @@
 import type { Store } from '@super-delivery/domain';
 import { compact } from 'es-toolkit';
 
+import { prepareStoreWrite } from './storeWrites';
 import { getCollection } from '../core/collections';
 import { defineOperation } from '../core/operation';
 import { preparePhotoChange } from '../photos/references';
-import { prepareStoreWrite } from './storeWrites';
 
 const PENDING_APPROVAL = { approvalStatus: 'pending', approvalReason: null } as const;
 

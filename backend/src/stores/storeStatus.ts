@@ -1,8 +1,8 @@
 import type { ApprovalStatus } from '@super-delivery/domain';
 
+import { prepareStoreWrite } from './storeWrites';
 import { getCollection, requireData } from '../core/collections';
 import type { BackendContext } from '../core/context';
-import { prepareStoreWrite } from './storeWrites';
 
 /** Sets the approval, which lists or unlists the store. The caller notifies the merchant. */
 export async function setStoreApproval(

@@ -1,5 +1,5 @@
-import { TEST_LOGINS } from '../../testLogins';
 import type { SampleStore } from './sampleStore';
+import { TEST_LOGINS } from '../../testLogins';
 
 export const RESTAURANTS: SampleStore[] = [
   {

@@ -58,7 +58,6 @@ export function validateAdPrice(
 }
 
 export const adAreaSchema = coordinatesSchema.safeExtend({ areaText: reasonSchema });
-export type AdArea = z.infer<typeof adAreaSchema>;
 
 /** Everything that an owner enters. */
 export const adContentSchema = z

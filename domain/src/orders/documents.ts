@@ -15,7 +15,6 @@ export const parcelSizeSchema = z.enum(PARCEL_SIZES);
 export type ParcelSize = z.infer<typeof parcelSizeSchema>;
 
 export const payerSchema = z.enum(['sender', 'receiver']);
-export type Payer = z.infer<typeof payerSchema>;
 
 export const orderStatusSchema = z.enum([
   'placed',
@@ -120,7 +119,6 @@ export const deliveryCodeSchema = z.object({
   failedAttemptCount: z.number(),
   readerIds: z.array(z.string()),
 });
-export type DeliveryCode = z.infer<typeof deliveryCodeSchema>;
 
 /** `orderContacts/{orderId}`, unreadable by clients. */
 export const orderContactSchema = z.object({ id: z.string(), receiverPhone: z.string() });

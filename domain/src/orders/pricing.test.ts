@@ -1,10 +1,10 @@
+import { PARCEL_SIZES, VEHICLES } from './documents';
 import {
   calculateDeliveryFeeCents,
   calculateExpressFeeCents,
   calculateRideFareCents,
   calculateSubtotalCents,
 } from './pricing';
-import { PARCEL_SIZES, VEHICLES } from './documents';
 
 describe.each([
   { meters: 0, delivery: 100, express: [150, 250, 400], ride: [100, 100, 100] },

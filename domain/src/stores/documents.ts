@@ -68,7 +68,6 @@ export const favouriteSchema = z.object({
   storeId: z.string(),
   createdAt: timeSchema,
 });
-export type Favourite = z.infer<typeof favouriteSchema>;
 
 export const storeDocuments = {
   stores: storeSchema,

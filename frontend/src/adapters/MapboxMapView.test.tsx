@@ -11,7 +11,10 @@ const mockSetCamera = jest.fn();
 jest.mock('@rnmapbox/maps', () => {
   const { useImperativeHandle } = jest.requireActual<typeof import('react')>('react');
   const { View } = jest.requireActual<typeof import('react-native')>('react-native');
-  const createView = (testID: string) => (props: object) => <View testID={testID} {...props} />;
+  const createView = (testID: string) =>
+    function FakeView(props: object) {
+      return <View testID={testID} {...props} />;
+    };
   return {
     __esModule: true,
     default: {

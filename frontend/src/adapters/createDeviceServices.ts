@@ -1,10 +1,10 @@
-import type { BackendClient } from '../services/backendClient';
-import type { Services } from '../services/ServicesContext';
 import { createExpoLocationService } from './expoLocationService';
 import { createFirestorePushService } from './firestorePushService';
 import { configureMapbox, MapboxMapView } from './MapboxMapView';
 import { createNetInfoNetworkService } from './netInfoNetworkService';
 import { requireVariable } from './requireVariable';
+import type { BackendClient } from '../services/backendClient';
+import type { Services } from '../services/ServicesContext';
 
 /** The real map, GPS, network state and push delivery of a phone. */
 export function createDeviceServices(backend: BackendClient): Services {

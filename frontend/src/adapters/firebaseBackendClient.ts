@@ -117,7 +117,7 @@ export function createFirebaseBackendClient(connection: FirebaseConnection): Bac
     return sendRequest(async () => {
       await auth.authStateReady();
       // The callable protocol encodes undefined as null, which an optional field refuses.
-      const definedInput = omitBy(input as DocumentData, (value) => value === undefined);
+      const definedInput = omitBy(input, (value) => value === undefined);
       const { data } = await call({ name, input: definedInput });
       recordServerTime(data.serverTime);
       return operationContracts[name].output.parse(data.output) as OperationOutput<Name>;

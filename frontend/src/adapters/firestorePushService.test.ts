@@ -1,7 +1,7 @@
 import type { Notification } from '@super-delivery/domain';
 
-import type { BackendClient, Observer } from '../services/backendClient';
 import { createFirestorePushService } from './firestorePushService';
+import type { BackendClient, Observer } from '../services/backendClient';
 
 function createNotification(id: string): Notification {
   return {

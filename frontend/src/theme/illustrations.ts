@@ -11,7 +11,6 @@ import flowers from '@lobehub/fluent-emoji-3d/assets/1f490.webp';
 import chat from '@lobehub/fluent-emoji-3d/assets/1f4ac.webp';
 import money from '@lobehub/fluent-emoji-3d/assets/1f4b5.webp';
 import briefcase from '@lobehub/fluent-emoji-3d/assets/1f4bc.webp';
-import chart from '@lobehub/fluent-emoji-3d/assets/1f4ca.webp';
 import clipboard from '@lobehub/fluent-emoji-3d/assets/1f4cb.webp';
 import pin from '@lobehub/fluent-emoji-3d/assets/1f4cd.webp';
 import antenna from '@lobehub/fluent-emoji-3d/assets/1f4e1.webp';
@@ -73,7 +72,6 @@ export const illustrations = {
   checkMark,
   star,
   money,
-  chart,
   camera,
   clipboard,
   cooking,

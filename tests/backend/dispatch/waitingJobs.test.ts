@@ -5,7 +5,6 @@ import {
   OFFER_TIMEOUT_MS,
   SECOND_MS,
 } from '@super-delivery/domain';
-import { range } from 'es-toolkit';
 
 import {
   advanceOrder,

@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import type { Product } from '@super-delivery/domain';
 
+import { createPhoto, createSection } from './fixtures';
 import { createUser } from '../../../dev/seed/accounts';
 import { createProduct, createStore } from '../../../dev/seed/stores';
 import { buildProductInput, buildStoreInput } from '../../support/storeFixtures';
 import { setUpBackend } from '../../support/testBackend';
-import { createPhoto, createSection } from './fixtures';
 
 const backend = setUpBackend();
 /** A product of a pending store. */

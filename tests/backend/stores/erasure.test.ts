@@ -1,10 +1,10 @@
 import { eraseStoreData, hideStore } from '@super-delivery/backend/src/stores/erasure';
 
+import { searchNames } from './fixtures';
 import { createUser } from '../../../dev/seed/accounts';
 import { createProduct, createStore } from '../../../dev/seed/stores';
 import { createFavourite } from '../../support/storeFixtures';
 import { setUpBackend } from '../../support/testBackend';
-import { searchNames } from './fixtures';
 
 const backend = setUpBackend();
 

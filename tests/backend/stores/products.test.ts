@@ -1,9 +1,6 @@
 import { MAX_PRODUCT_COUNT, type OperationInput } from '@super-delivery/domain';
 import { chunk, range } from 'es-toolkit';
 
-import { buildProduct, createCatalogue, createStore } from '../../../dev/seed/stores';
-import { buildProductInput } from '../../support/storeFixtures';
-import { setUpBackend } from '../../support/testBackend';
 import {
   createPhoto,
   createSection,
@@ -11,6 +8,9 @@ import {
   readReferenceCount,
   searchNames,
 } from './fixtures';
+import { buildProduct, createCatalogue, createStore } from '../../../dev/seed/stores';
+import { buildProductInput } from '../../support/storeFixtures';
+import { setUpBackend } from '../../support/testBackend';
 
 const backend = setUpBackend();
 let storeId: string;

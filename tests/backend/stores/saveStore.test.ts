@@ -1,11 +1,11 @@
 import { getCollection } from '@super-delivery/backend/src/core/collections';
 import type { Store } from '@super-delivery/domain';
 
+import { createPhoto, readReferenceCount, searchNames } from './fixtures';
 import { createUser } from '../../../dev/seed/accounts';
 import { createProduct, createStore } from '../../../dev/seed/stores';
 import { buildStoreInput, offsetPosition } from '../../support/storeFixtures';
 import { setUpBackend } from '../../support/testBackend';
-import { createPhoto, readReferenceCount, searchNames } from './fixtures';
 
 const backend = setUpBackend();
 

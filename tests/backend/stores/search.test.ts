@@ -1,6 +1,7 @@
 import { setStoreApproval } from '@super-delivery/backend/src/stores/storeStatus';
 import { range } from 'es-toolkit';
 
+import { searchNames } from './fixtures';
 import { createUser } from '../../../dev/seed/accounts';
 import {
   buildProduct,
@@ -11,7 +12,6 @@ import {
 import { TEST_POSITION } from '../../../dev/testLogins';
 import { offsetPosition, readAllPages } from '../../support/storeFixtures';
 import { setUpBackend } from '../../support/testBackend';
-import { searchNames } from './fixtures';
 
 const backend = setUpBackend();
 let userId: string;

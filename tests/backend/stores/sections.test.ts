@@ -3,10 +3,6 @@ import { randomUUID } from 'node:crypto';
 import { MAX_SECTION_COUNT } from '@super-delivery/domain';
 import { range } from 'es-toolkit';
 
-import { createUser } from '../../../dev/seed/accounts';
-import { buildProduct, createCatalogue, createStore } from '../../../dev/seed/stores';
-import { buildProductInput } from '../../support/storeFixtures';
-import { setUpBackend } from '../../support/testBackend';
 import {
   createPhoto,
   createSection,
@@ -15,6 +11,10 @@ import {
   readSectionNames,
   searchNames,
 } from './fixtures';
+import { createUser } from '../../../dev/seed/accounts';
+import { buildProduct, createCatalogue, createStore } from '../../../dev/seed/stores';
+import { buildProductInput } from '../../support/storeFixtures';
+import { setUpBackend } from '../../support/testBackend';
 
 const backend = setUpBackend();
 let storeId: string;

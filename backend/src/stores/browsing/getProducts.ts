@@ -1,5 +1,5 @@
-import { defineOperation } from '../../core/operation';
 import { readDocuments, requireCatalogueAccess } from './storeReads';
+import { defineOperation } from '../../core/operation';
 
 export const getProducts = defineOperation(
   'getProducts',

@@ -1,5 +1,5 @@
-import { defineOperation } from '../../core/operation';
 import { readDocuments, readFavouriteStoreIds } from './storeReads';
+import { defineOperation } from '../../core/operation';
 
 export const listFavouriteStores = defineOperation(
   'listFavouriteStores',

@@ -3,12 +3,12 @@ import { groupBy, sumBy } from 'es-toolkit';
 import type { Query } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
+import { createSortKey, scanPage } from './scanPage';
+import { readFavouriteStoreIds } from './storeReads';
 import { getCollection } from '../../core/collections';
 import { defineOperation } from '../../core/operation';
 import { decodeCursor, encodeCursor } from '../../search/cursor';
 import { findDeliveringStores, type NearbyStore } from '../indexing/storeDirectory';
-import { createSortKey, scanPage } from './scanPage';
-import { readFavouriteStoreIds } from './storeReads';
 
 /** 100 per page, less the caller's profile and the two extra queries that a batch can need. */
 const READ_BUDGET = 97;

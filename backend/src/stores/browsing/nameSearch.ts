@@ -2,10 +2,10 @@ import { normalizeSearchText, OperationError } from '@super-delivery/domain';
 import { range } from 'es-toolkit';
 import { z } from 'zod';
 
+import { createSortKey } from './scanPage';
 import type { BackendContext } from '../../core/context';
 import { decodeCursor, encodeCursor } from '../../search/cursor';
 import { getShardId, readShardsById } from '../indexing/productIndex';
-import { createSortKey } from './scanPage';
 
 export const SHARD_BATCH_SIZE = 10;
 

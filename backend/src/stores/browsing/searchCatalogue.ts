@@ -1,9 +1,5 @@
 import { compact, keyBy, partition } from 'es-toolkit';
 
-import type { BackendContext } from '../../core/context';
-import { defineOperation } from '../../core/operation';
-import { findMatchingShardIds } from '../indexing/nameDigests';
-import { findDeliveringStores, type NearbyStore } from '../indexing/storeDirectory';
 import {
   decodeStartKey,
   encodeStartKey,
@@ -16,6 +12,10 @@ import {
 } from './nameSearch';
 import { createSortKey, PAGE_SIZE, scanPage } from './scanPage';
 import { readDocuments } from './storeReads';
+import type { BackendContext } from '../../core/context';
+import { defineOperation } from '../../core/operation';
+import { findMatchingShardIds } from '../indexing/nameDigests';
+import { findDeliveringStores, type NearbyStore } from '../indexing/storeDirectory';
 
 /** 150 per page, less the caller's profile and the store and product of each result. */
 const READ_BUDGET = 150 - 1 - 2 * PAGE_SIZE;

@@ -1,7 +1,5 @@
 import { compact } from 'es-toolkit';
 
-import { defineOperation } from '../../core/operation';
-import { queryStoreShards } from '../indexing/productIndex';
 import {
   decodeStartKey,
   encodeStartKey,
@@ -12,6 +10,8 @@ import {
 } from './nameSearch';
 import { PAGE_SIZE, scanPage } from './scanPage';
 import { readDocuments, requireCatalogueAccess } from './storeReads';
+import { defineOperation } from '../../core/operation';
+import { queryStoreShards } from '../indexing/productIndex';
 
 /** 150 per page, less the caller's profile, the store, the shard count and the results. */
 const READ_BUDGET = 150 - 3 - PAGE_SIZE;

@@ -1,7 +1,7 @@
-import { getCollection } from '../../core/collections';
-import { defineOperation } from '../../core/operation';
 import { requireOwnData } from './ownership';
 import { removeProducts } from './productRemoval';
+import { getCollection } from '../../core/collections';
+import { defineOperation } from '../../core/operation';
 
 export const deleteProduct = defineOperation(
   'deleteProduct',

@@ -1,12 +1,12 @@
 import type { User } from '@super-delivery/domain';
 import { uniqBy } from 'es-toolkit';
 
-import { getCollection } from '../../core/collections';
-import type { BackendContext } from '../../core/context';
-import { defineOperation } from '../../core/operation';
 import { querySectionProducts } from './ordering';
 import { requireOwnData } from './ownership';
 import { removeProducts } from './productRemoval';
+import { getCollection } from '../../core/collections';
+import type { BackendContext } from '../../core/context';
+import { defineOperation } from '../../core/operation';
 
 const PRODUCT_BATCH_SIZE = 100;
 

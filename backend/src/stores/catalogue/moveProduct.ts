@@ -1,7 +1,7 @@
-import { getCollection } from '../../core/collections';
-import { defineOperation } from '../../core/operation';
 import { querySectionProducts, swapWithNeighbour } from './ordering';
 import { requireOwnData } from './ownership';
+import { getCollection } from '../../core/collections';
+import { defineOperation } from '../../core/operation';
 
 export const moveProduct = defineOperation(
   'moveProduct',

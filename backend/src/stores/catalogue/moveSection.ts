@@ -1,7 +1,7 @@
-import { getCollection } from '../../core/collections';
-import { defineOperation } from '../../core/operation';
 import { querySections, swapWithNeighbour } from './ordering';
 import { requireOwnData } from './ownership';
+import { getCollection } from '../../core/collections';
+import { defineOperation } from '../../core/operation';
 
 export const moveSection = defineOperation(
   'moveSection',

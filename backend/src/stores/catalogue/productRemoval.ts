@@ -2,11 +2,11 @@ import type { Product, User } from '@super-delivery/domain';
 import { compact } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 
+import { requireOwnStore } from './ownership';
 import { getCollection } from '../../core/collections';
 import type { BackendContext } from '../../core/context';
 import { preparePhotoChange } from '../../photos/references';
 import { readNameShards, writeNameChange } from '../indexing/productIndex';
-import { requireOwnStore } from './ownership';
 
 /** Deletes `products`, which must not share a photo, with their indexed names and photos. */
 export async function removeProducts(

@@ -1,13 +1,13 @@
 import { MAX_PRODUCT_COUNT, OperationError } from '@super-delivery/domain';
 import { compact } from 'es-toolkit';
 
+import { querySectionProducts, readNextSort } from './ordering';
+import { requireOwnData, requireOwnStore } from './ownership';
 import { getCollection } from '../../core/collections';
 import { deriveDocumentId } from '../../core/hashing';
 import { defineOperation } from '../../core/operation';
 import { preparePhotoChange } from '../../photos/references';
 import { readNameShards, writeNameChange } from '../indexing/productIndex';
-import { querySectionProducts, readNextSort } from './ordering';
-import { requireOwnData, requireOwnStore } from './ownership';
 
 export const saveProduct = defineOperation(
   'saveProduct',

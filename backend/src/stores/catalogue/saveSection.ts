@@ -1,10 +1,10 @@
 import { MAX_SECTION_COUNT, OperationError } from '@super-delivery/domain';
 
+import { querySections, readNextSort } from './ordering';
+import { requireOwnData, requireOwnStore } from './ownership';
 import { getCollection } from '../../core/collections';
 import { deriveDocumentId } from '../../core/hashing';
 import { defineOperation } from '../../core/operation';
-import { querySections, readNextSort } from './ordering';
-import { requireOwnData, requireOwnStore } from './ownership';
 
 export const saveSection = defineOperation(
   'saveSection',

@@ -3,8 +3,8 @@ import { createHash } from 'node:crypto';
 import { groupBy, uniq } from 'es-toolkit';
 import { FieldPath, FieldValue, type Transaction } from 'firebase-admin/firestore';
 
-import type { BackendContext } from '../../core/context';
 import type { NameShard } from './nameShards';
+import type { BackendContext } from '../../core/context';
 
 /**
  * The most documents that a search reads to find its shards. At 1 MiB each they hold about a

@@ -2,10 +2,10 @@ import type { Store } from '@super-delivery/domain';
 import { isEqual, sortBy } from 'es-toolkit';
 import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 
-import type { BackendContext } from '../../core/context';
 import { writeDigests } from './nameDigests';
 import { applyNameChange, type NameChange, type NameShard } from './nameShards';
 import { addToDirectory } from './storeDirectory';
+import type { BackendContext } from '../../core/context';
 
 /** `productNameShards/{storeId}_{shardIndex}`: product IDs and normalized names of one store. */
 interface ShardDocument {

@@ -3,6 +3,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { LanguageChip } from './LanguageChip';
 import {
   AppText,
   Button,
@@ -18,7 +19,6 @@ import { useLanguage } from '../../services/language';
 import { useOperationMutation } from '../../services/operations';
 import { useServices } from '../../services/ServicesContext';
 import type { IllustrationName } from '../../theme';
-import { LanguageChip } from './LanguageChip';
 
 const ROLE_ILLUSTRATIONS: Record<Role, IllustrationName> = {
   customer: 'shop',

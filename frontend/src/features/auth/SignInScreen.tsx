@@ -6,6 +6,9 @@ import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { z } from 'zod';
 
+import { LanguageChip } from './LanguageChip';
+import { SignInHero } from './SignInHero';
+import { useRequestSignInCode } from './useRequestSignInCode';
 import {
   AppText,
   Button,
@@ -19,9 +22,6 @@ import { formatError } from '../../i18n/format';
 import { useIsOnline } from '../../services/connectivity';
 import { useSchemaForm } from '../../services/forms';
 import { colors, radius, spacing } from '../../theme';
-import { LanguageChip } from './LanguageChip';
-import { SignInHero } from './SignInHero';
-import { useRequestSignInCode } from './useRequestSignInCode';
 
 /** Keeps the field's message and the button above the keyboard. */
 const KEYBOARD_OFFSET = 140;

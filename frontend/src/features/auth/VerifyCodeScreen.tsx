@@ -3,6 +3,8 @@ import { Redirect } from 'expo-router';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { usePendingSignIn } from './pendingSignIn';
+import { useRequestSignInCode } from './useRequestSignInCode';
 import {
   AppText,
   Button,
@@ -17,8 +19,6 @@ import { formatError } from '../../i18n/format';
 import { useBackendMutation } from '../../services/operations';
 import { useServerTime } from '../../services/serverClock';
 import { showToast } from '../../services/toast';
-import { usePendingSignIn } from './pendingSignIn';
-import { useRequestSignInCode } from './useRequestSignInCode';
 
 function CodeForm({ phone, resendAt }: { phone: string; resendAt: number }) {
   const { t } = useTranslation();

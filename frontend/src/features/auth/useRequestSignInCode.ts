@@ -1,9 +1,9 @@
 import { OperationError, SECOND_MS } from '@super-delivery/domain';
 
+import { usePendingSignIn } from './pendingSignIn';
 import { useLanguage } from '../../services/language';
 import { useBackendMutation } from '../../services/operations';
 import { getServerTime } from '../../services/serverClock';
-import { usePendingSignIn } from './pendingSignIn';
 
 /** Requests a code for an E.164 number. A code that was sent within the resend delay counts as sent. */
 export function useRequestSignInCode(onSent: () => void) {

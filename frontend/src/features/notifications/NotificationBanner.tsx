@@ -6,13 +6,13 @@ import { AccessibilityInfo, StyleSheet } from 'react-native';
 import Animated, { FadeInUp, FadeOutUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { describeNotification } from './describeNotification';
+import { useMarkReadMutation } from './useUnreadNotifications';
 import { IconButton, IllustrationTile, ListRow } from '../../components';
 import { useInvalidateQueries } from '../../services/operations';
 import { useServices } from '../../services/ServicesContext';
 import { useCurrentUser } from '../../services/session';
 import { colors, radius, shadows, spacing } from '../../theme';
-import { describeNotification } from './describeNotification';
-import { useMarkReadMutation } from './useUnreadNotifications';
 
 const VISIBLE_DURATION_MS = 5 * SECOND_MS;
 

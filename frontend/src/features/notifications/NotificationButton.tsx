@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '../../components';
 import { useUnreadNotifications } from './useUnreadNotifications';
+import { IconButton } from '../../components';
 
 export function NotificationButton() {
   const { t } = useTranslation();

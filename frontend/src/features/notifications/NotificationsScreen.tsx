@@ -4,6 +4,8 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { describeNotification } from './describeNotification';
+import { useMarkNotificationsRead } from './useUnreadNotifications';
 import {
   AppText,
   Card,
@@ -21,8 +23,6 @@ import { useDocumentPages } from '../../services/pagedData';
 import { useServerTime } from '../../services/serverClock';
 import { useCurrentUser } from '../../services/session';
 import { colors, radius } from '../../theme';
-import { describeNotification } from './describeNotification';
-import { useMarkNotificationsRead } from './useUnreadNotifications';
 
 const PAGE_SIZE = 20;
 

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Column, Photo } from '../../components';
-import { radius, type IllustrationName, type TintName } from '../../theme';
 import { PhotoSourceButtons } from './PhotoSourceButtons';
 import { TileButton, UploadErrorNotice, UploadTile } from './PhotoTiles';
 import { usePhotoUploads, type UploadCallbacks } from './usePhotoUploads';
+import { AppText, Column, Photo } from '../../components';
+import { radius, type IllustrationName, type TintName } from '../../theme';
 
 interface PhotoFieldProps extends Pick<UploadCallbacks, 'onBusyChange'> {
   label: string;

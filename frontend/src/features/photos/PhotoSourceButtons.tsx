@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet } from 'react-native';
 
+import { pickPhotos, type PhotoSource } from './pickPhotos';
 import { Button, Column, Notice, Row } from '../../components';
 import { showToast } from '../../services/toast';
-import { pickPhotos, type PhotoSource } from './pickPhotos';
 
 interface PhotoSourceButtonsProps {
   maxCount: number;

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 
+import type { PhotoUpload } from './usePhotoUploads';
 import { AppText, Icon, Notice, Touchable, type IconName } from '../../components';
 import { formatError } from '../../i18n/format';
 import { colors, controlHeight, radius, spacing } from '../../theme';
-import type { PhotoUpload } from './usePhotoUploads';
 
 /** A callable reports no byte counts, so progress advances by stage. */
 const STAGE_PROGRESS = { waiting: 0.1, resizing: 0.3, uploading: 0.7 };

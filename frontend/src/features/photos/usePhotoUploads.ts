@@ -2,10 +2,10 @@ import { MINUTE_MS } from '@super-delivery/domain';
 import { Mutex } from 'es-toolkit';
 import { useEffect, useRef, useState } from 'react';
 
+import { convertToJpeg } from './pickPhotos';
 import { requireOnline } from '../../services/connectivity';
 import { createRequestId } from '../../services/operations';
 import { useServices } from '../../services/ServicesContext';
-import { convertToJpeg } from './pickPhotos';
 
 const UPLOAD_TIMEOUT_MS = MINUTE_MS;
 
