@@ -53,6 +53,9 @@ export function subscribeToSession(
   };
 }
 
+/** Known at start, before Firebase Auth reports its user and whether or not a profile exists. */
+export const SessionUidContext = createContext<string | null>(null);
+
 export const CurrentUserContext = createContext<User | null>(null);
 
 /** Returns null while signed out or before the profile exists. */

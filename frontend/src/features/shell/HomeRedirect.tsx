@@ -1,8 +1,8 @@
 import type { Role } from '@super-delivery/domain';
 import { Redirect } from 'expo-router';
+import { use } from 'react';
 
-import { useServices } from '../../services/ServicesContext';
-import { useOptionalUser } from '../../services/session';
+import { SessionUidContext, useOptionalUser } from '../../services/session';
 
 const HOME_PATHS = {
   customer: '/home',
@@ -11,8 +11,8 @@ const HOME_PATHS = {
 } as const satisfies Record<Role, string>;
 
 export function HomeRedirect() {
-  const { backend } = useServices();
+  const uid = use(SessionUidContext);
   const user = useOptionalUser();
-  if (!user) return <Redirect href={backend.getUid() ? '/create-profile' : '/sign-in'} />;
+  if (!user) return <Redirect href={uid ? '/create-profile' : '/sign-in'} />;
   return <Redirect href={user.isSuspended ? '/suspended' : HOME_PATHS[user.role]} />;
 }

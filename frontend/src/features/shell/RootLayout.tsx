@@ -16,7 +16,7 @@ import { ToastHost } from './ToastHost';
 import { monitorConnectivity } from '../../services/connectivity';
 import { restoreLanguage } from '../../services/language';
 import { useServices } from '../../services/ServicesContext';
-import { subscribeToSession, type Session } from '../../services/session';
+import { SessionUidContext, subscribeToSession, type Session } from '../../services/session';
 import { colors, fontAssets } from '../../theme';
 import { paperTheme } from '../../theme/paperTheme';
 
@@ -43,7 +43,9 @@ export function RootLayout() {
           <StatusBar style="dark" />
           <OfflineBanner />
           <QueryClientProvider key={session.uid} client={session.queryClient}>
-            <SessionNavigator uid={session.uid} />
+            <SessionUidContext value={session.uid}>
+              <SessionNavigator />
+            </SessionUidContext>
           </QueryClientProvider>
           <ConfirmationDialog />
           <ToastHost />

@@ -1,19 +1,20 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DEFAULT_SETTINGS, OperationError, SETTINGS_ID } from '@super-delivery/domain';
 import { Stack } from 'expo-router';
-import { useEffect } from 'react';
+import { use, useEffect } from 'react';
 
 import { AppStack, QueryPlaceholder, ScrollScreen } from '../../components';
 import { processActionQueue } from '../../services/actionQueue';
 import { applyLanguage } from '../../services/language';
 import { useLiveDocument } from '../../services/liveData';
 import { useServices } from '../../services/ServicesContext';
-import { CurrentUserContext } from '../../services/session';
+import { CurrentUserContext, SessionUidContext } from '../../services/session';
 import { SettingsContext } from '../../services/settings';
 import { NotificationBanner } from '../notifications/NotificationBanner';
 
-/** Loads the profile of `uid` and shows the routes that it may use. */
-export function SessionNavigator({ uid }: { uid: string | null }) {
+/** Loads the session's profile and shows the routes that it may use. */
+export function SessionNavigator() {
+  const uid = use(SessionUidContext);
   const { backend } = useServices();
   const settings = useLiveDocument('settings', SETTINGS_ID).data ?? DEFAULT_SETTINGS;
   const profile = useLiveDocument('users', uid);
