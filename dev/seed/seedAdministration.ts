@@ -73,14 +73,14 @@ async function seedReports(backend: LocalBackend): Promise<void> {
 
   const orders = await getCollection(backend.context, 'orders')
     .where('customerId', '==', reporterId)
-    .where('type', '==', 'delivery')
-    .where('status', '==', 'delivered')
-    .limit(1)
     .get();
-  for (const { id } of orders.docs) {
+  const delivery = orders.docs
+    .map((snapshot) => snapshot.data())
+    .find(({ type, status }) => type === 'delivery' && status === 'delivered');
+  if (delivery) {
     await createReport({
       targetType: 'order',
-      targetId: id,
+      targetId: delivery.id,
       reason: 'One item was missing from the bag, but I paid the full total.',
     });
   }
