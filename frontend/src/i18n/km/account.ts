@@ -11,7 +11,7 @@ export const account: Translation<typeof english> = {
   },
   links: {
     addresses: 'អាសយដ្ឋានដែលបានរក្សាទុក',
-    favourites: 'ហាងដែលចូលចិត្ត',
+    favourites: 'ហាងចូលចិត្ត',
     myAds: 'ការផ្សាយរបស់ខ្ញុំ',
     blockedUsers: 'អ្នកដែលបានទប់ស្កាត់',
     vehicle: 'យានជំនិះ និងស្លាកលេខ',
@@ -39,7 +39,7 @@ export const account: Translation<typeof english> = {
     action: 'ចាកចេញ',
     title: 'ចាកចេញពីគណនី?',
     message: 'អ្វីដែលរក្សាទុកតែក្នុងទូរសព្ទនេះនឹងត្រូវសម្អាត។ គណនីរបស់អ្នកនៅដដែល។',
-    onlineDriver: 'អ្នកនឹងឈប់អនឡាញ ហើយលែងទទួលបានការងារថ្មីទៀត។',
+    onlineDriver: 'ក្រោយចាកចេញ អ្នកនឹងលែងទទួលបានការងារថ្មីទៀត។',
     unsentActions_other: 'មានបច្ចុប្បន្នភាពការកម្ម៉ង់ ឬសារ {{count}} មិនទាន់បានបញ្ជូន។ បើចាកចេញឥឡូវ វានឹងបាត់បង់។',
   },
   suspended: {
@@ -62,7 +62,7 @@ export const account: Translation<typeof english> = {
     keptTitle: 'អ្វីដែលយើងរក្សាទុក',
     kept: {
       totals: 'កាលបរិច្ឆេទ ទំនិញ និងតម្លៃសរុបនៃការកម្ម៉ង់ ដោយគ្មានឈ្មោះ ឬលេខទូរសព្ទរបស់អ្នក',
-      suspension: 'កូដសម្ងាត់ដែលបង្កើតពីលេខរបស់អ្នក ដើម្បីឲ្យការផ្អាកអនុវត្តលើគណនីថ្មីដែរ',
+      suspension: 'កូដសម្ងាត់ដែលបង្កើតពីលេខរបស់អ្នក ដើម្បីឱ្យការផ្អាកអនុវត្តលើគណនីថ្មីដែរ',
     },
     confirmTitle: 'លុបគណនីជារៀងរហូត?',
     confirmMessage:

@@ -45,7 +45,7 @@ export const addresses: Translation<typeof english> = {
     linkWithoutCoordinates:
       'តំណនេះគ្មានកូអរដោនេទេ។ ក្នុង Google Maps សូមចុចឱ្យជាប់លើទីតាំង រួចចម្លងលេខដែលបង្ហាញ។',
     noResults: 'រកមិនឃើញ «{{text}}» ទេ។ សាកស្វែងរកផ្សារ វត្ត ឬផ្លូវនៅជិតនោះ។',
-    searchFailed: 'មិនអាចស្វែងរកទីកន្លែងបានទេនៅពេលនេះ។',
+    searchFailed: 'ពេលនេះមិនអាចស្វែងរកទីកន្លែងបានទេ។',
     dragHint: 'អូសផែនទីដើម្បីដៅទីតាំង',
     country: 'កម្ពុជា',
     confirm: 'បញ្ជាក់ទីតាំង',

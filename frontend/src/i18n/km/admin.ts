@@ -73,7 +73,7 @@ export const admin: Translation<typeof english> = {
   },
   suspendedUsers: {
     title: 'គណនីដែលបានផ្អាក',
-    subtitle: 'អនុញ្ញាតឲ្យប្រើកម្មវិធីឡើងវិញ',
+    subtitle: 'អនុញ្ញាតឱ្យប្រើកម្មវិធីឡើងវិញ',
     emptyTitle: 'គ្មានគណនីត្រូវផ្អាកទេ',
     emptyMessage: 'គណនីដែលអ្នកផ្អាកតាមរបាយការណ៍ នឹងបង្ហាញនៅទីនេះ។',
   },

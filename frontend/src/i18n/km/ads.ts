@@ -52,7 +52,7 @@ export const ads: Translation<typeof english> = {
     area: 'តំបន់',
     areaHint: 'ផែនទីបង្ហាញត្រឹមតំបន់ មិនមែនអាសយដ្ឋានពិតប្រាកដទេ។',
     memberSince: 'សមាជិកតាំងពី {{date}}',
-    moreFromSeller: 'ផ្សេងទៀតពីអ្នកលក់នេះ',
+    moreFromSeller: 'ការផ្សាយផ្សេងពីអ្នកលក់នេះ',
     safetyTip: 'សូមជួបនៅទីសាធារណៈ ហើយពិនិត្យមុនបង់ប្រាក់។ កុំផ្ញើប្រាក់ទៅមុន។',
     messageSeller: 'ផ្ញើសារទៅអ្នកលក់',
     report: 'រាយការណ៍ការផ្សាយ',
@@ -60,7 +60,7 @@ export const ads: Translation<typeof english> = {
     openPhoto: 'រូបទី {{position}} នៃ {{total}}',
     goneTitle: 'ការផ្សាយនេះលែងមានហើយ',
     goneMessage: 'វាត្រូវបានលក់ ឬលុបចេញហើយ។',
-    browse: 'មើលការផ្សាយផ្សេង',
+    browse: 'មើលការផ្សាយ',
   },
   owner: {
     markSold: 'លក់រួចហើយ',

@@ -16,9 +16,9 @@ export const auth: Translation<typeof english> = {
   codeResent: 'លេខកូដថ្មីកំពុងផ្ញើទៅអ្នក។',
   welcome: 'សូមស្វាគមន៍',
   nameLabel: 'ឈ្មោះរបស់អ្នក',
-  nameHint: 'អ្នកដែលអ្នកកម្ម៉ង់ ដឹកជូន ឬជជែកជាមួយ នឹងឃើញឈ្មោះនេះ។',
-  roleLabel: 'តើអ្នកនឹងប្រើ Super Delivery ជាអ្វី?',
-  roleHint: 'អ្នកមិនអាចប្ដូរវានៅពេលក្រោយបានទេ។',
+  nameHint: 'ហាង អ្នកបើកបរ និងអតិថិជនដែលទាក់ទងជាមួយអ្នក នឹងឃើញឈ្មោះនេះ។',
+  roleLabel: 'សូមជ្រើសតួនាទីរបស់អ្នក',
+  roleHint: 'អ្នកមិនអាចប្ដូរតួនាទីនៅពេលក្រោយបានទេ។',
   useAnotherNumber: 'ប្រើលេខផ្សេង',
   roleDescriptions: {
     customer: 'កម្ម៉ង់ ជិះ ផ្ញើឥវ៉ាន់ ទិញ និងលក់',

@@ -35,7 +35,7 @@ export const cart: Translation<typeof english> = {
     emptyMessage: 'ជ្រើសទំនិញពីហាងនៅជិតអ្នក នោះវានឹងបង្ហាញនៅទីនេះ។',
     browseStores: 'មើលហាង',
     addAddress: 'បន្ថែមអាសយដ្ឋានដឹកជញ្ជូន',
-    addAddressHint: 'ដើម្បីឲ្យអ្នកបើកបររកអ្នកឃើញ',
+    addAddressHint: 'ដើម្បីឱ្យអ្នកបើកបររកអ្នកឃើញ',
     cash: 'បង់ប្រាក់ពេលទទួល',
     cashHint: 'បង់ជាដុល្លារ ឬរៀល',
     storeNote: 'ចំណាំសម្រាប់ហាង',
@@ -53,7 +53,7 @@ export const cart: Translation<typeof english> = {
     unconfirmed: 'យើងមិនអាចបញ្ជាក់ការកម្ម៉ង់បានទេ។ សូមព្យាយាមម្ដងទៀត វានឹងមិនកម្ម៉ង់ស្ទួនទេ។',
   },
   receiver: {
-    title: 'កម្ម៉ង់ឲ្យអ្នកផ្សេង',
+    title: 'កម្ម៉ង់ឱ្យអ្នកផ្សេង',
     hint: 'បន្ថែមឈ្មោះ និងលេខទូរសព្ទ',
     summary: 'ជូន {{name}}',
     explanation: 'អ្នកបើកបរនឹងទូរសព្ទទៅអ្នកនេះ ហើយទទួលប្រាក់ពីគាត់ពេលដឹកដល់។',

@@ -38,7 +38,7 @@ export const chat: Translation<typeof english> = {
     unblockUser: 'ឈប់ទប់ស្កាត់ {{name}}',
     unblocked: 'បានឈប់ទប់ស្កាត់ {{name}}។',
     listTitle: 'អ្នកដែលបានទប់ស្កាត់',
-    emptyTitle: 'មិនមាននរណាត្រូវទប់ស្កាត់',
+    emptyTitle: 'អ្នកមិនបានទប់ស្កាត់នរណាទេ',
     emptyMessage: 'ដើម្បីកុំឱ្យនរណាម្នាក់ផ្ញើសារមក សូមទប់ស្កាត់ពីម៉ឺនុយក្នុងការសន្ទនា។',
     backToAccount: 'ត្រឡប់ទៅគណនី',
   },

@@ -13,7 +13,7 @@ export const driver: Translation<typeof english> = {
     plate: 'ស្លាកលេខ',
     plateHint: 'អតិថិជននឹងរកមើលស្លាកលេខនេះ ពេលអ្នកទៅដល់។',
     reviewWarning: 'បើផ្លាស់ប្ដូរ យើងត្រូវពិនិត្យម្ដងទៀត ហើយអ្នកមិនអាចទទួលការងារក្នុងពេលនោះទេ។',
-    submit: 'ផ្ញើឲ្យពិនិត្យ',
+    submit: 'ផ្ញើឱ្យពិនិត្យ',
     unchanged: 'សូមប្ដូរយានជំនិះ ឬស្លាកលេខជាមុនសិន។',
     duringJob: 'សូមបញ្ចប់ការងារ មុននឹងប្ដូរយានជំនិះ។',
   },
@@ -62,7 +62,7 @@ export const driver: Translation<typeof english> = {
     decline: 'បដិសេធ',
   },
   cash: {
-    payStore: 'បង់ឲ្យហាង',
+    payStore: 'បង់ឱ្យហាង',
     collect: 'ត្រូវយកប្រាក់',
     collectFrom: {
       customer: 'យកពីអតិថិជន',
@@ -71,8 +71,8 @@ export const driver: Translation<typeof english> = {
       receiver: 'យកពីអ្នកទទួល',
     },
     paidBySender: 'អ្នកផ្ញើបង់រួចហើយ។ មិនត្រូវយកបន្ថែមទេ។',
-    paid: 'បានបង់ឲ្យហាង',
-    collected: 'ប្រាក់បានទទួល',
+    paid: 'បានបង់ឱ្យហាង',
+    collected: 'ប្រាក់ប្រមូលបាន',
   },
   job: {
     stages: {
@@ -108,9 +108,9 @@ export const driver: Translation<typeof english> = {
     noShowDelay: 'បើអ្នកដំណើរមិនមក អ្នកអាចបោះបង់បាន ក្រោយមកដល់ {{minutes}} នាទី។',
     release: {
       label: 'ខ្ញុំមិនអាចធ្វើការងារនេះបានទេ',
-      title: 'លះបង់ការងារនេះ?',
-      message: 'យើងនឹងផ្ដល់វាឲ្យអ្នកបើកបរផ្សេង ហើយមិនផ្ដល់ឲ្យអ្នកម្ដងទៀតទេ។',
-      confirm: 'លះបង់ការងារ',
+      title: 'ប្រគល់ការងារនេះវិញ?',
+      message: 'យើងនឹងផ្ដល់វាឱ្យអ្នកបើកបរផ្សេង ហើយមិនផ្ដល់ឱ្យអ្នកម្ដងទៀតទេ។',
+      confirm: 'ប្រគល់ការងារវិញ',
     },
     report_no_show: {
       label: 'អ្នកដំណើរមិនបានមក',
@@ -131,8 +131,8 @@ export const driver: Translation<typeof english> = {
     confirm: 'បញ្ជាក់ការប្រគល់',
   },
   summary: {
-    earned: 'ចំណូលពីការងារនេះ។ ធ្វើបានល្អណាស់!',
+    earned: 'ចំណូលពីការងារនេះ',
     cancelled: 'ការងារត្រូវបានបោះបង់',
-    released: 'បានលះបង់ការងារ',
+    released: 'បានប្រគល់ការងារវិញ',
   },
 };

@@ -6,7 +6,7 @@ export const merchant: Translation<typeof english> = {
   closed: 'បិទ',
   openLabel: 'បើកទទួលការកម្ម៉ង់',
   setup: {
-    title: 'ដាក់ហាងរបស់អ្នកលក់អនឡាញ',
+    title: 'បើកហាងរបស់អ្នកតាមអនឡាញ',
     message: 'ប្រាប់យើងថាអ្នកលក់អ្វី និងនៅឯណា។ ចំណាយពេលប្រហែលពីរនាទីប៉ុណ្ណោះ។',
     action: 'បង្កើតហាង',
   },
@@ -17,7 +17,7 @@ export const merchant: Translation<typeof english> = {
     },
     rejected: {
       title: 'ហាងរបស់អ្នកមិនត្រូវបានអនុម័តទេ',
-      message: 'សូមកែព័ត៌មានហាង រួចផ្ញើឲ្យពិនិត្យម្ដងទៀត។',
+      message: 'សូមកែព័ត៌មានហាង រួចផ្ញើឱ្យពិនិត្យម្ដងទៀត។',
     },
     suspended: {
       title: 'ហាងរបស់អ្នកត្រូវបានផ្អាក',
@@ -77,7 +77,7 @@ export const merchant: Translation<typeof english> = {
     later: 'យើងនឹងហៅអ្នកបើកបរ នៅពេលជិតរៀបចំរួច។',
     searching: 'កំពុងរកអ្នកបើកបរដែលនៅជិតបំផុត…',
     arriving: '{{name}} កំពុងមក',
-    details: '{{plate}} · បង់ឲ្យអ្នក {{amount}}',
+    details: '{{plate}} · បង់ឱ្យអ្នក {{amount}}',
   },
   soldOut: {
     title: 'មានទំនិញអស់មែនទេ?',
@@ -92,11 +92,11 @@ export const merchant: Translation<typeof english> = {
   ending: {
     reject: { title: 'បដិសេធការកម្ម៉ង់ {{number}}?', label: 'បដិសេធការកម្ម៉ង់' },
     cancel: { title: 'បោះបង់ការកម្ម៉ង់ {{number}}?', label: 'បោះបង់ការកម្ម៉ង់' },
-    reason: 'តើត្រូវប្រាប់អតិថិជនថាម៉េច?',
+    reason: 'មូលហេតុដែលត្រូវប្រាប់អតិថិជន',
     reasonRequired: 'សូមជ្រើសមូលហេតុមួយ។',
     note: 'សារទៅអតិថិជន',
   },
-  photoUploading: 'សូមរង់ចាំរូបថតបញ្ចូលរួចសិន។',
+  photoUploading: 'សូមរង់ចាំរូបថតបញ្ជូនរួចសិន។',
   amount: {
     preview: 'អតិថិជនឃើញ {{usd}} · {{khr}}',
     currencies: { USD: 'ដុល្លារ', KHR: 'រៀល' },
@@ -116,7 +116,7 @@ export const merchant: Translation<typeof english> = {
     radius: 'ដឹកឆ្ងាយបំផុត',
     minOrder: 'ការកម្ម៉ង់អប្បបរមា',
     minOrderHint: 'ទុកលេខ 0 បើមិនកំណត់។',
-    submit: 'ផ្ញើឲ្យពិនិត្យ',
+    submit: 'ផ្ញើឱ្យពិនិត្យ',
     saved: 'បានរក្សាទុកព័ត៌មានហាង',
   },
   hours: {
@@ -133,7 +133,7 @@ export const merchant: Translation<typeof english> = {
   totals: {
     week: '7 ថ្ងៃចុងក្រោយ',
     average: 'តម្លៃជាមធ្យម',
-    cashPaid: 'បង់ឲ្យហាង',
+    cashPaid: 'បង់ឱ្យហាង',
     cashCollected: 'ប្រាក់ប្រមូលបាន',
     merchant: {
       countLabel: 'បានដឹកដល់',
@@ -148,7 +148,7 @@ export const merchant: Translation<typeof english> = {
       count_other: '{{count}} ជើង',
       history: 'ប្រវត្តិការងារ',
       emptyTitle: 'មិនទាន់មានការងារទេ',
-      emptyMessage: 'បើកអនឡាញ ហើយបញ្ចប់ការងារមួយ ដើម្បីចាប់ផ្ដើមរកចំណូល។',
+      emptyMessage: 'បើកទទួលការងារ ដើម្បីចាប់ផ្ដើមរកចំណូល។',
       emptyAction: 'ទៅទំព័រដើម',
     },
   },

@@ -11,7 +11,7 @@ export const notifications: Translation<typeof english> = {
   adRemoved: 'ការផ្សាយរបស់អ្នកត្រូវបានដកចេញ',
   adRemovedBody: 'វាមិនគោរពតាមលក្ខខណ្ឌរបស់យើងទេ។',
   statuses: {
-    placed: 'បានធ្វើការកម្ម៉ង់',
+    placed: 'បានកម្ម៉ង់រួចរាល់',
     accepted: 'ហាងកំពុងរៀបចំ',
     ready: 'ទំនិញរួចរាល់សម្រាប់មកយក',
     requested: 'យើងកំពុងស្វែងរកអ្នកបើកបរ',
@@ -30,13 +30,13 @@ export const notifications: Translation<typeof english> = {
     driver_released: 'យើងកំពុងរកអ្នកបើកបរផ្សេង',
     item_removed: 'ទំនិញដែលអស់ត្រូវបានដកចេញ',
     incoming_parcel: 'មានឥវ៉ាន់ផ្ញើមកអ្នក',
-    code_locked: 'លេខកូដទទួលត្រូវបានចាក់សោ',
+    code_locked: 'លេខកូដប្រគល់ត្រូវបានចាក់សោ',
     job_reassigned: 'ផ្នែកជំនួយបានផ្ទេរការងារទៅអ្នកបើកបរផ្សេង',
   },
   approvals: {
-    pending: 'ពាក្យស្នើរបស់អ្នកកំពុងត្រូវបានពិនិត្យ',
-    approved: 'អ្នកត្រូវបានអនុម័តហើយ',
-    rejected: 'ពាក្យស្នើរបស់អ្នកមិនត្រូវបានអនុម័ត',
+    pending: 'ពាក្យស្នើសុំរបស់អ្នកកំពុងត្រូវបានពិនិត្យ',
+    approved: 'ពាក្យស្នើសុំរបស់អ្នកត្រូវបានអនុម័ត',
+    rejected: 'ពាក្យស្នើសុំរបស់អ្នកមិនត្រូវបានអនុម័ត',
     suspended: 'ការអនុម័តរបស់អ្នកត្រូវបានផ្អាក',
   },
 };
