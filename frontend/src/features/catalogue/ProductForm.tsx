@@ -85,8 +85,11 @@ export function ProductForm({
           isLoading={save.isPending}
           onPress={handleSubmit(
             (values) => save.mutate({ ...values, requestId, productId: product?.id ?? null }),
-            // An invalid text field takes focus; the section can be out of view.
-            (errors) => errors.sectionId && showToast(t('catalogue.product.sectionRequired')),
+            (errors) => {
+              // The section can be out of view, but a toast would cover another field's error.
+              const isOnlyError = errors.sectionId && Object.keys(errors).length === 1;
+              if (isOnlyError) showToast(t('catalogue.product.sectionRequired'));
+            },
           )}
           testID="save-product"
         />
