@@ -7,11 +7,13 @@ import {
   type Store,
 } from '@super-delivery/domain';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { AppText, Icon, Row } from '../../components';
 import { formatDistance } from '../../i18n/format';
+import { spacing } from '../../theme';
 
-/** One line with the rating, the distance and the delivery fee. */
+/** The rating, the distance and the delivery fee, which wraps as one piece in a narrow row. */
 export function StoreFacts({ store, near }: { store: Store; near: Coordinates }) {
   const { t } = useTranslation();
   const meters = calculateStraightLineMeters(store, near);
@@ -20,14 +22,19 @@ export function StoreFacts({ store, near }: { store: Store; near: Coordinates })
     ? t('stores.deliveryFee', { fee: formatUsd(calculateDeliveryFeeCents(meters)) })
     : t('stores.tooFar');
   return (
-    <Row gap="xs" align="baseline">
+    <Row wrap align="baseline" style={styles.facts}>
       {isRated && <Icon name="star" size={13} color="ratingStar" />}
       <AppText variant="captionStrong" color={isRated ? 'textPrimary' : 'primary'}>
         {isRated ? store.ratingAvg.toFixed(1) : t('stores.new')}
       </AppText>
-      <AppText variant="caption" color="textSecondary" numberOfLines={2} style={{ flex: 1 }}>
-        {`${isRated ? `(${store.ratingCount}) ` : ''}· ${formatDistance(meters)} · ${fee}`}
+      <AppText variant="caption" color="textSecondary">
+        {`${isRated ? `(${store.ratingCount}) ` : ''}· ${formatDistance(meters)} ·`}
+      </AppText>
+      <AppText variant="caption" color="textSecondary">
+        {fee}
       </AppText>
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ facts: { columnGap: spacing.xs } });
