@@ -1,4 +1,10 @@
-import type { ErrorReason, Language, OperationName } from '@super-delivery/domain';
+import type {
+  CollectionName,
+  ErrorReason,
+  Language,
+  OperationName,
+  OperationOutput,
+} from '@super-delivery/domain';
 import { chromium, type Browser, type Page, type Route } from 'playwright-core';
 import which from 'which';
 
@@ -8,6 +14,8 @@ import { LOOPBACK_HOST } from '../../dev/emulatorAddresses';
 /** The first page load also bundles the app. */
 const PAGE_LOAD_TIMEOUT_MS = 300_000;
 const ACTION_TIMEOUT_MS = 45_000;
+const FIRESTORE_LISTEN_URL = '**/Listen/channel*';
+const CORS_HEADERS = { 'access-control-allow-origin': '*' };
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 
 export function launchBrowser(): Promise<Browser> {
@@ -88,10 +96,57 @@ export function failOperation(
     details: { errorReason, parameters: {} },
   };
   return interceptOperation(page, name, (route) =>
-    route.fulfill({
-      status: 500,
-      json: { error },
-      headers: { 'access-control-allow-origin': '*' },
+    route.fulfill({ status: 500, json: { error }, headers: CORS_HEADERS }),
+  );
+}
+
+/** Answers every call of `name` with `output`, until the returned function runs. */
+export function stubOperation<Name extends OperationName>(
+  page: Page,
+  name: Name,
+  output: OperationOutput<Name>,
+) {
+  return interceptOperation(page, name, (route) =>
+    route.fulfill({ json: { result: { output, serverTime: Date.now() } }, headers: CORS_HEADERS }),
+  );
+}
+
+/** Matches `name` in the URL-encoded body of a Listen request, as a query or a document path. */
+function createCollectionPattern(name: CollectionName): RegExp {
+  const prefixes = ['"collectionId":"', '/documents/'].map(encodeURIComponent).join('|');
+  return new RegExp(`(?<=${prefixes})${name}\\b`, 'g');
+}
+
+async function interceptReads(page: Page, name: CollectionName, handle: (route: Route) => unknown) {
+  const handleRoute = (route: Route) =>
+    route.request().postData()?.match(createCollectionPattern(name))
+      ? handle(route)
+      : route.fallback();
+  await page.route(FIRESTORE_LISTEN_URL, handleRoute);
+  return () => page.unroute(FIRESTORE_LISTEN_URL, handleRoute);
+}
+
+/**
+ * Holds new Firestore reads of the collection `name`, to show a loading state. Later reads of any
+ * collection queue behind a held one. The returned function releases them.
+ */
+export async function holdReads(page: Page, name: CollectionName) {
+  const heldRoutes: Route[] = [];
+  const stopIntercepting = await interceptReads(page, name, (route) => heldRoutes.push(route));
+  return async () => {
+    await Promise.allSettled(heldRoutes.map((route) => route.continue()));
+    await stopIntercepting();
+  };
+}
+
+/**
+ * Redirects new Firestore reads of the collection `name` to one that the rules deny, to show an
+ * error state, until the returned function runs.
+ */
+export function denyReads(page: Page, name: CollectionName) {
+  return interceptReads(page, name, (route) =>
+    route.continue({
+      postData: route.request().postData()?.replace(createCollectionPattern(name), 'denied'),
     }),
   );
 }

@@ -1,7 +1,8 @@
 import { getCollection } from '@super-delivery/backend/src/core/collections';
+import { NO_SHOW_DELAY_MS } from '@super-delivery/domain';
 
 import { createDriverState, createUser } from '../../../dev/seed/accounts';
-import { advanceOrder, performAction, readDeliveryCode } from '../../../dev/seed/orders';
+import { advanceOrder, performAction, readDeliveryCode, readOrder } from '../../../dev/seed/orders';
 import { findByTestId, navigateTo } from '../../support/browser';
 import { createCapturer, createOrderScenes, DRIVER_POSITION } from '../orderScenes';
 import type { ScenarioTools } from '../scenario';
@@ -14,6 +15,20 @@ async function declineWaitingJobs(backend: ScenarioTools['backend'], driverId: s
     if (!offer) return;
     await backend.call(driverId, 'declineOffer', { orderId: offer.orderId });
   }
+}
+
+/** Moves the status history of `orderId` back by `durationMs`, as if that time had elapsed. */
+async function backdateHistory(
+  backend: ScenarioTools['backend'],
+  orderId: string,
+  durationMs: number,
+) {
+  const { statusHistory } = await readOrder(backend, orderId);
+  await getCollection(backend.context, 'orders')
+    .doc(orderId)
+    .update({
+      statusHistory: statusHistory.map((entry) => ({ ...entry, at: entry.at - durationMs })),
+    });
 }
 
 export async function captureDriverSetup({ backend, openApp, capture }: ScenarioTools) {
@@ -102,5 +117,33 @@ export async function captureDriverShift({ backend, openApp, capture }: Scenario
   await click('confirmation-cancel');
   await performAction(backend, customer.id, rideId, 'cancel');
   await captureWhenVisible('job-ended', 'driver-job-cancelled');
+  await click('dismiss-job');
+
+  synchronizeClock();
+  const declinedRideId = await scenes.requestRide();
+  await click('decline-offer');
+  await findByTestId(page, 'driver-idle').waitFor();
+  await performAction(backend, customer.id, declinedRideId, 'cancel');
+
+  synchronizeClock();
+  const noShowRideId = await scenes.requestRide();
+  await click('accept-offer');
+  await findByTestId(page, 'job-status-driver_assigned').waitFor();
+  await advanceOrder(backend, noShowRideId, 'arrived');
+  await backdateHistory(backend, noShowRideId, NO_SHOW_DELAY_MS);
+  await click('job-report-no-show');
+  await captureWhenVisible('confirmation-confirm', 'driver-no-show-confirmation');
+  await click('confirmation-confirm');
+  await captureWhenVisible('dismiss-job', 'driver-no-show');
+  await click('dismiss-job');
+
+  synchronizeClock();
+  await scenes.sendParcel();
+  await click('accept-offer');
+  await click('job-action');
+  await click('job-report-undeliverable');
+  await captureWhenVisible('confirmation-confirm', 'driver-undeliverable-confirmation');
+  await click('confirmation-confirm');
+  await captureWhenVisible('dismiss-job', 'driver-undeliverable');
   await backend.call(driver.id, 'goOffline', {});
 }

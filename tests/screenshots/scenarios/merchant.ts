@@ -109,4 +109,6 @@ export async function captureQueue({ backend, openApp, capture }: ScenarioTools)
 
   // An order that is left ready would be offered to the drivers of later scenarios.
   await performAction(backend, store.id, giftOrder.id, 'cancel', { reason: 'closing' });
+  // An open store would precede the seeded stores in the lists of later scenarios.
+  await getCollection(backend.context, 'stores').doc(store.id).update({ isOpen: false });
 }

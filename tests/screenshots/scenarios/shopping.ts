@@ -37,7 +37,8 @@ function createStepRunner(page: Page, capture: ScenarioTools['capture']) {
 async function findOpenStoreId(backend: LocalBackend, uid: string, category: StoreCategory) {
   const input = { near: TEST_POSITION, category, filter: 'all' } as const;
   const { items } = await backend.call(uid, 'listStores', input);
-  const store = items.find((candidate) => isStoreOpen(candidate, Date.now()));
+  // The stores that other scenarios create are unrated and have a single section.
+  const store = items.find((item) => item.ratingCount > 0 && isStoreOpen(item, Date.now()));
   if (!store) throw new Error(`the seed has no open store in category ${category}`);
   return store.id;
 }

@@ -8,7 +8,7 @@ import {
   performAction,
   readOrder,
 } from '../../../dev/seed/orders';
-import { findByTestId, navigateTo } from '../../support/browser';
+import { findByTestId, holdReads, navigateTo } from '../../support/browser';
 import { createCapturer, createOrderScenes, DRIVER_POSITION } from '../orderScenes';
 import type { ScenarioTools } from '../scenario';
 
@@ -55,6 +55,12 @@ export async function captureDeliveryTracking(tools: ScenarioTools) {
   await captureWhenVisible('rating-summary', 'tracking-rated');
   await navigateTo(page, `/receipt/${orderId}`);
   await captureWhenVisible('receipt-screen', 'receipt');
+  await findByTestId(page, 'report-problem').click();
+  await findByTestId(page, 'report-topic-late').click();
+  await captureWhenVisible('send-report', 'order-report');
+  await findByTestId(page, 'send-report').click();
+  await findByTestId(page, 'report-sheet').waitFor({ state: 'hidden' });
+  await captureWhenVisible('toast', 'order-report-sent');
 
   const rejected = await readOrder(backend, await scenes.placeDelivery());
   await navigateTo(page, `/track/${rejected.id}`);
@@ -74,8 +80,7 @@ export async function captureDeliveryTracking(tools: ScenarioTools) {
   await page.context().setOffline(false);
   await captureWhenVisible('tracking-status-cancelled', 'tracking-cancelled');
 
-  // An unanswered request holds the Firestore listener in its loading state.
-  await page.route('**/Listen/channel*', () => undefined);
+  await holdReads(page, 'orders');
   await navigateTo(page, '/track/unloaded-order');
   await captureWhenVisible('query-loading', 'tracking-loading');
 }
