@@ -105,5 +105,11 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  multiline: { minHeight: 96, paddingVertical: spacing.md, textAlignVertical: 'top' },
+  // The line height fits Khmer subscripts, since either script can be typed.
+  multiline: {
+    lineHeight: 26,
+    minHeight: 96,
+    paddingVertical: spacing.md,
+    textAlignVertical: 'top',
+  },
 });

@@ -86,7 +86,7 @@ export function Composer({ conversation }: { conversation: Conversation }) {
 }
 
 const styles = StyleSheet.create({
-  input: { minHeight: controlHeight.touchTarget, maxHeight: 132, paddingVertical: 11 },
+  input: { minHeight: controlHeight.touchTarget, maxHeight: 132, paddingVertical: 9 },
   // A multiline input keeps its grown height after its value is cleared.
   emptyInput: { height: controlHeight.touchTarget },
 });
