@@ -3,10 +3,9 @@ import type { Query } from 'firebase-admin/firestore';
 
 import { getCollection } from '../core/collections';
 import type { BackendContext } from '../core/context';
+import { deleteQueryResults } from '../core/paging';
 import { queryStoreShards } from './indexing/productIndex';
 import { prepareStoreWrite } from './storeWrites';
-
-const DELETE_PAGE_SIZE = 500;
 
 /** Closes and suspends the store, if it exists. */
 export async function hideStore(context: BackendContext, storeId: string): Promise<void> {
@@ -17,16 +16,6 @@ export async function hideStore(context: BackendContext, storeId: string): Promi
     const writeStore = await prepareStoreWrite(context, transaction, store, hiddenStore);
     writeStore();
   });
-}
-
-async function deleteMatchingDocuments(query: Query): Promise<void> {
-  for (;;) {
-    const page = await query.select().limit(DELETE_PAGE_SIZE).get();
-    const batch = query.firestore.batch();
-    for (const document of page.docs) batch.delete(document.ref);
-    await batch.commit();
-    if (page.size < DELETE_PAGE_SIZE) return;
-  }
 }
 
 /** Deletes the user's favourites, store and catalogue, except for photos. Idempotent. */
@@ -40,7 +29,7 @@ export async function eraseStoreData(context: BackendContext, userId: string): P
       getCollection(context, 'products').where('storeId', '==', userId),
       getCollection(context, 'sections').where('storeId', '==', userId),
       queryStoreShards(context, userId),
-    ].map(deleteMatchingDocuments),
+    ].map((query: Query) => deleteQueryResults(query)),
   );
   await getCollection(context, 'storeContacts').doc(userId).delete();
   await getCollection(context, 'stores').doc(userId).delete();
