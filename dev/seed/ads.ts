@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { writeAd } from '@super-delivery/backend/src/ads/listings';
+import { getCollection, requireData } from '@super-delivery/backend/src/core/collections';
 import { snapAdPosition, type Ad } from '@super-delivery/domain';
 import { chunk } from 'es-toolkit';
 
@@ -51,10 +52,15 @@ export async function createAd(
 }
 
 /** Sends `text` as `senderId` in the thread of `adId` and `buyerId`. */
-export function sendMessageAs(
+export async function sendMessageAs(
   backend: LocalBackend,
   senderId: string,
   message: { adId: string; buyerId: string; text: string },
 ) {
-  return backend.call(senderId, 'sendMessage', { ...message, requestId: randomUUID() });
+  const ad = requireData(await getCollection(backend.context, 'ads').doc(message.adId).get());
+  return backend.call(senderId, 'sendMessage', {
+    ...message,
+    sellerId: ad.ownerId,
+    requestId: randomUUID(),
+  });
 }

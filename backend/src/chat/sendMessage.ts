@@ -8,16 +8,16 @@ import {
   summarizeAd,
   type Ad,
   type Message,
+  type ParsedInput,
   type Thread,
   type User,
 } from '@super-delivery/domain';
-import type { Transaction } from 'firebase-admin/firestore';
+import type { DocumentSnapshot } from 'firebase-admin/firestore';
 
 import { getCollection, requireData } from '../core/collections';
-import type { BackendContext } from '../core/context';
 import { deriveDocumentId } from '../core/hashing';
 import { defineOperation } from '../core/operation';
-import { checkQuota, type Quota } from '../core/quota';
+import { checkQuotaSnapshot, getQuotaReference, type Quota } from '../core/quota';
 import { readDocuments } from '../core/readDocuments';
 import { addNotification } from '../notifications/addNotification';
 
@@ -28,36 +28,39 @@ function createPreview(text: string): string {
   return Array.from(text.replace(/\s+/g, ' ')).slice(0, MAX_PREVIEW_LENGTH).join('');
 }
 
-/** Returns the recipient's ID, or refuses a sender who may not write in the thread. */
-function authorizeSender(ad: Ad, buyerId: string, senderId: string, hasThread: boolean): string {
+type Input = ParsedInput<'sendMessage'>;
+
+function authorizeSender(
+  ad: Ad,
+  { buyerId, sellerId }: Input,
+  senderId: string,
+  hasThread: boolean,
+): void {
   if (senderId === buyerId && senderId === ad.ownerId) {
     throw new OperationError('cannot_message_own_ad', `buyerId owns ads/${ad.id}`);
   }
-  if (senderId === buyerId) return ad.ownerId;
-  if (senderId === ad.ownerId && hasThread) return buyerId;
-  throw new OperationError('permission_denied', 'caller is not a participant of the thread');
+  const isParticipant = senderId === buyerId || (senderId === sellerId && hasThread);
+  if (!isParticipant || sellerId !== ad.ownerId) {
+    throw new OperationError(
+      'permission_denied',
+      'caller and sellerId must be participants of the thread',
+    );
+  }
 }
 
-/** Reads the recipient's profile, or refuses when the two users may not exchange messages. */
-async function readRecipient(
-  context: BackendContext,
-  transaction: Transaction,
-  senderId: string,
-  recipientId: string,
-): Promise<User> {
-  const blocks = getCollection(context, 'blocks');
-  const [profile, senderBlock, recipientBlock] = await readDocuments(transaction, [
-    getCollection(context, 'users').doc(recipientId),
-    blocks.doc(getBlockId(senderId, recipientId)),
-    blocks.doc(getBlockId(recipientId, senderId)),
-  ]);
+/** Returns the recipient's profile, or refuses when the two users may not exchange messages. */
+function requireRecipient(
+  profile: DocumentSnapshot<User>,
+  senderBlock: DocumentSnapshot,
+  recipientBlock: DocumentSnapshot,
+): User {
   if (senderBlock.exists) {
-    throw new OperationError('recipient_blocked', `caller has blocked users/${recipientId}`);
+    throw new OperationError('recipient_blocked', `caller has blocked ${profile.ref.path}`);
   }
   const recipient = profile.data();
   // One reason covers these cases, so that the sender cannot tell that they are blocked.
   if (recipient?.deletionRequestedAt !== null || recipient.isSuspended || recipientBlock.exists) {
-    throw new OperationError('recipient_unavailable', `users/${recipientId} receives no messages`);
+    throw new OperationError('recipient_unavailable', `${profile.ref.path} receives no messages`);
   }
   return recipient;
 }
@@ -90,20 +93,32 @@ function appendMessage(
   };
 }
 
-// The transaction takes three sequential round trips: the thread's documents, the users' documents
-// and the commit.
 export const sendMessage = defineOperation('sendMessage', 'customer', (context, input, sender) => {
-  const { requestId, adId, buyerId, text } = input;
+  const { requestId, adId, buyerId, sellerId, text } = input;
+  const recipientId = sender.id === buyerId ? sellerId : buyerId;
+  const blocks = getCollection(context, 'blocks');
   const threadReference = getCollection(context, 'threads').doc(getThreadId(adId, buyerId));
   const messageReference = getCollection(context, 'messages').doc(
     deriveDocumentId(sender.id, requestId),
   );
 
   return context.firestore.runTransaction(async (transaction) => {
-    const [adSnapshot, threadSnapshot, messageSnapshot] = await readDocuments(transaction, [
+    const [
+      adSnapshot,
+      threadSnapshot,
+      messageSnapshot,
+      profile,
+      senderBlock,
+      recipientBlock,
+      quota,
+    ] = await readDocuments(transaction, [
       getCollection(context, 'ads').doc(adId),
       threadReference,
       messageReference,
+      getCollection(context, 'users').doc(recipientId),
+      blocks.doc(getBlockId(sender.id, recipientId)),
+      blocks.doc(getBlockId(recipientId, sender.id)),
+      getQuotaReference(context, MESSAGE_QUOTA, sender.id),
     ]);
     const storedMessage = messageSnapshot.data();
     if (storedMessage) return { sentAt: storedMessage.sentAt };
@@ -111,19 +126,16 @@ export const sendMessage = defineOperation('sendMessage', 'customer', (context, 
     const now = context.clock.now();
     const ad = requireData(adSnapshot);
     const thread = threadSnapshot.data();
-    const recipientId = authorizeSender(ad, buyerId, sender.id, threadSnapshot.exists);
+    authorizeSender(ad, input, sender.id, threadSnapshot.exists);
     if (!canMessageAboutAd(ad, threadSnapshot.exists, now)) {
       throw new OperationError('ad_unavailable', `ads/${adId} has state ${ad.state}`);
     }
-    const [recipient, recordQuotaUse] = await Promise.all([
-      readRecipient(context, transaction, sender.id, recipientId),
-      checkQuota(context, transaction, MESSAGE_QUOTA, sender.id),
-    ]);
+    const recipient = requireRecipient(profile, senderBlock, recipientBlock);
+    const recordQuotaUse = checkQuotaSnapshot(context, transaction, MESSAGE_QUOTA, quota);
 
     const message: Message = {
       ...input,
       id: messageReference.id,
-      sellerId: ad.ownerId,
       senderId: sender.id,
       sentAt: Math.max(now, (thread?.lastMessageAt ?? 0) + 1),
     };

@@ -1,5 +1,5 @@
 import { MINUTE_MS, OperationError, type ErrorReason } from '@super-delivery/domain';
-import { Timestamp, type Transaction } from 'firebase-admin/firestore';
+import { Timestamp, type DocumentSnapshot, type Transaction } from 'firebase-admin/firestore';
 
 import type { BackendContext } from './context';
 import { hashWithSecret } from './hashing';
@@ -9,6 +9,12 @@ export interface Quota {
   limit: number;
   windowMs: number;
   errorReason?: ErrorReason;
+}
+
+export function getQuotaReference(context: BackendContext, quota: Quota, subject: string) {
+  return context.firestore
+    .collection('quotas')
+    .doc(hashWithSecret(context, `${quota.name}:${subject}`));
 }
 
 /**
@@ -21,12 +27,19 @@ export async function checkQuota(
   quota: Quota,
   subject: string,
 ): Promise<() => void> {
+  const snapshot = await transaction.get(getQuotaReference(context, quota, subject));
+  return checkQuotaSnapshot(context, transaction, quota, snapshot);
+}
+
+/** `checkQuota` for a caller that read the quota's document together with others. */
+export function checkQuotaSnapshot(
+  context: BackendContext,
+  transaction: Transaction,
+  quota: Quota,
+  snapshot: DocumentSnapshot,
+): () => void {
   const now = context.clock.now();
-  const reference = context.firestore
-    .collection('quotas')
-    .doc(hashWithSecret(context, `${quota.name}:${subject}`));
-  const stored = (await transaction.get(reference)).data() as
-    { useCount: number; deleteAt: Timestamp } | undefined;
+  const stored = snapshot.data() as { useCount: number; deleteAt: Timestamp } | undefined;
   const { useCount, deleteAt } =
     stored && stored.deleteAt.toMillis() > now
       ? stored
@@ -39,5 +52,5 @@ export async function checkQuota(
       { limit: quota.limit, minutes: Math.ceil((deleteAt.toMillis() - now) / MINUTE_MS) },
     );
   }
-  return () => void transaction.set(reference, { useCount: useCount + 1, deleteAt });
+  return () => void transaction.set(snapshot.ref, { useCount: useCount + 1, deleteAt });
 }

@@ -39,6 +39,8 @@ export const adOperations = {
       requestId: requestIdSchema,
       adId: idSchema,
       buyerId: idSchema,
+      /** The ad's owner. Naming it lets the server read both users with the ad. */
+      sellerId: idSchema,
       text: messageTextSchema,
     }),
     output: z.object({ sentAt: timeSchema }),

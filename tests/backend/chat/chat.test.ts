@@ -53,7 +53,13 @@ describe('the first message', () => {
   });
 
   it('is stored once when its request is repeated concurrently', async () => {
-    const input = { requestId: randomUUID(), adId: chat.ad.id, buyerId: chat.buyer.id, text: 'Hi' };
+    const input = {
+      requestId: randomUUID(),
+      adId: chat.ad.id,
+      buyerId: chat.buyer.id,
+      sellerId: chat.seller.id,
+      text: 'Hi',
+    };
 
     await Promise.all([1, 2].map(() => backend.call(chat.buyer.id, 'sendMessage', input)));
 
@@ -81,6 +87,19 @@ describe('the first message', () => {
     const message = { adId: chat.ad.id, buyerId: chat.seller.id, text: 'Hello' };
 
     await expectRefusal(sendMessageAs(backend, chat.seller.id, message), 'cannot_message_own_ad');
+  });
+
+  it("is refused when sellerId is not the ad's owner", async () => {
+    const { id: sellerId } = await createUser(backend);
+    const input = {
+      requestId: randomUUID(),
+      adId: chat.ad.id,
+      buyerId: chat.buyer.id,
+      sellerId,
+      text: 'Hi',
+    };
+
+    await expectRefusal(backend.call(chat.buyer.id, 'sendMessage', input), 'permission_denied');
   });
 
   it('is refused from the seller', async () => {

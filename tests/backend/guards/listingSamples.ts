@@ -104,7 +104,13 @@ export const adSamples: SampleTable<typeof adOperations> = {
   setAdState: { ...AD_OWNER, buildInput: ({ ad: { adId } }) => ({ adId, state: 'sold' }) },
   sendMessage: {
     ...AD_OWNER,
-    buildInput: ({ ad: { adId, buyerId } }) => ({ requestId, adId, buyerId, text: 'Yes, it is' }),
+    buildInput: ({ ad: { adId, buyerId, ownerId } }) => ({
+      requestId,
+      adId,
+      buyerId,
+      sellerId: ownerId,
+      text: 'Yes, it is',
+    }),
   },
   blockUser: {
     ...AD_OWNER,

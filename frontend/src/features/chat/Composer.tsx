@@ -33,7 +33,7 @@ function saveDraft(threadId: string, text: string): void {
 
 export function Composer({ conversation }: { conversation: Conversation }) {
   const { t } = useTranslation();
-  const { adId, buyerId, thread } = conversation;
+  const { adId, buyerId, sellerId, thread } = conversation;
   const threadId = getThreadId(adId, buyerId);
   const draft = useDrafts(({ drafts }) => drafts[threadId] ?? '');
   const text = messageTextSchema.safeParse(draft).data;
@@ -42,7 +42,7 @@ export function Composer({ conversation }: { conversation: Conversation }) {
   function sendDraft() {
     if (!text) return;
     playTapHaptic();
-    enqueueMessage({ adId, buyerId, text });
+    enqueueMessage({ adId, buyerId, sellerId, text });
     saveDraft(threadId, '');
   }
 

@@ -3,11 +3,11 @@ import type { Message } from '@super-delivery/domain';
 import { buildMessageRows } from './messageRows';
 import type { OutgoingMessage } from './outbox';
 
-const thread = { adId: 'ad', buyerId: 'buyer', text: 'Hello' };
+const thread = { adId: 'ad', buyerId: 'buyer', sellerId: 'seller', text: 'Hello' };
 const viewer = { userId: 'buyer', peerReadAt: 10 };
 
 function createMessage(requestId: string, sentAt: number, senderId = 'buyer'): Message {
-  return { ...thread, id: requestId, sellerId: 'seller', senderId, requestId, sentAt };
+  return { ...thread, id: requestId, senderId, requestId, sentAt };
 }
 
 function createOutgoing(requestId: string, status: OutgoingMessage['status']): OutgoingMessage {

@@ -36,7 +36,9 @@ function updateMessage(requestId: string, changes: Partial<OutgoingMessage>): vo
   }));
 }
 
-export function enqueueMessage(fields: Pick<Message, 'adId' | 'buyerId' | 'text'>): void {
+export function enqueueMessage(
+  fields: Pick<Message, 'adId' | 'buyerId' | 'sellerId' | 'text'>,
+): void {
   const message: OutgoingMessage = {
     ...fields,
     requestId: createRequestId(),
@@ -62,7 +64,7 @@ export function useUnsentMessageCount(): number {
 }
 
 async function deliverMessage(backend: BackendClient, message: OutgoingMessage): Promise<void> {
-  const { requestId, adId, buyerId, text } = message;
+  const { requestId, adId, buyerId, sellerId, text } = message;
   if (inFlightRequestIds.has(requestId)) return;
   inFlightRequestIds.add(requestId);
   try {
@@ -70,6 +72,7 @@ async function deliverMessage(backend: BackendClient, message: OutgoingMessage):
       requestId,
       adId,
       buyerId,
+      sellerId,
       text,
     });
     updateMessage(requestId, { status: 'sent', time: sentAt });
