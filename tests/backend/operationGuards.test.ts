@@ -16,7 +16,7 @@ import {
   createOversizedInputs,
 } from './guards/inputVariants';
 import { operationSamples } from './guards/operationSamples';
-import { REQUEST_ID, type SampleAccess } from './guards/sample';
+import { DEFAULT_CALLERS, REQUEST_ID, type SampleAccess } from './guards/sample';
 import { LOOPBACK_HOST } from '../../dev/emulatorAddresses';
 import { createLocalBackend } from '../../dev/localBackend';
 import { countUsage } from '../support/countUsage';
@@ -42,17 +42,6 @@ const EXPECTED_REFUSALS: Record<SampleAccess, Refusals> = {
   driver: { ...WITHOUT_ACCESS, customer: DENIED, merchant: DENIED, admin: DENIED },
   merchant: { ...WITHOUT_ACCESS, customer: DENIED, driver: DENIED, admin: DENIED },
   admin: { ...WITHOUT_ACCESS, customer: DENIED, driver: DENIED, merchant: DENIED },
-};
-
-const DEFAULT_CALLERS: Record<SampleAccess, CallerName> = {
-  public: 'signedOut',
-  token: 'noProfile',
-  any_account: 'suspended',
-  user: 'customer',
-  customer: 'customer',
-  driver: 'driver',
-  merchant: 'merchant',
-  admin: 'admin',
 };
 
 const OWNERSHIP_REASONS = [DENIED, 'not_found', 'photo_missing', 'offer_unavailable'];
